@@ -1,0 +1,1 @@
+export const BIN_IMPORT_ERROR_REASONS = {};

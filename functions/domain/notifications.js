@@ -1,0 +1,6 @@
+export const NOTIFICATION_TYPES = [
+  'message',
+  'reportCleaned',
+  'territoryReport',
+  'moderation',
+];

@@ -1,0 +1,19 @@
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** Returns the UTC day as YYYY-MM-DD. */
+export function getDayId(date) {
+  return new Date(date).toISOString().slice(0, 10);
+}
+
+/** Returns the UTC month as YYYY-MM. */
+export function getMonthId(date) {
+  return getDayId(date).slice(0, 7);
+}
+
+/** A competition covers [startAt, endAt). Each value is a Date or an ISO 8601 string. */
+export function getCompetitionStatus({startAt, endAt}, now) {
+  if (new Date(now) < new Date(startAt)) {
+    return 'upcoming';
+  }
+  return new Date(now) < new Date(endAt) ? 'active' : 'ended';
+}

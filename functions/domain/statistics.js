@@ -1,0 +1,2 @@
+/** The counter key of reports whose countryCode is null. */
+export const UNKNOWN_COUNTRY_KEY = 'unknown';
