@@ -1,0 +1,38 @@
+import {PROJECT_ID} from '../../dev/emulators/settings';
+import {seedCategories} from '../../functions/src/categories/seedCategories';
+import {firestore} from '../../functions/src/core/firebase';
+
+async function deleteResource(url) {
+  const response = await fetch(url, {method: 'DELETE'});
+  if (!response.ok) {
+    throw new Error(
+      `DELETE ${url} returned ${response.status}: ${await response.text()}`,
+    );
+  }
+}
+
+/** Leaves the emulators with the default categories and nothing else. */
+export async function resetEmulators() {
+  const {FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST} = process.env;
+  const projectPath = `emulator/v1/projects/${PROJECT_ID}`;
+  await Promise.all([
+    deleteResource(
+      `http://${FIRESTORE_EMULATOR_HOST}/${projectPath}/databases/(default)/documents`,
+    ),
+    deleteResource(
+      `http://${FIREBASE_AUTH_EMULATOR_HOST}/${projectPath}/accounts`,
+    ),
+  ]);
+  await seedCategories();
+}
+
+/** Returns the document's data, or undefined if it does not exist. */
+export async function readDocument(documentPath) {
+  const snapshot = await firestore.doc(documentPath).get();
+  return snapshot.data();
+}
+
+export async function readCollection(collectionPath) {
+  const snapshot = await firestore.collection(collectionPath).get();
+  return snapshot.docs.map(document => ({id: document.id, ...document.data()}));
+}

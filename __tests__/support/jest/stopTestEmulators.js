@@ -1,0 +1,3 @@
+export default async function stopTestEmulators() {
+  await Promise.all(global.testEmulators.map(emulators => emulators.stop()));
+}

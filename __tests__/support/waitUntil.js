@@ -1,0 +1,18 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+
+const POLL_INTERVAL_MS = 50;
+
+/** Polls getValue until it returns a truthy value, and returns that value. */
+export async function waitUntil(getValue, timeoutMs = 30_000) {
+  const deadline = performance.now() + timeoutMs;
+  while (performance.now() < deadline) {
+    const value = await getValue();
+    if (value) {
+      return value;
+    }
+    await sleep(POLL_INTERVAL_MS);
+  }
+  throw new Error(
+    `Condition is still false after ${timeoutMs} ms: ${getValue}`,
+  );
+}

@@ -1,0 +1,73 @@
+const os = require('node:os');
+
+const ESM_PACKAGES = [
+  'react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@formatjs',
+  '@reduxjs/toolkit',
+  '@rapideditor',
+  'immer',
+  'react-redux',
+  'supercluster',
+  'kdbush',
+  'uuid',
+];
+
+const baseProject = {
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+};
+
+const nodeProject = {
+  ...baseProject,
+  transform: {
+    '\\.m?js$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [['@babel/preset-env', {targets: {node: 'current'}}]],
+      },
+    ],
+  },
+};
+
+const appProject = {
+  ...baseProject,
+  preset: '@react-native/jest-preset',
+};
+
+function defineProject(displayName, config) {
+  return {
+    ...config,
+    displayName,
+    testMatch: [`<rootDir>/__tests__/${displayName}/**/*.test.js`],
+  };
+}
+
+function addEmulators(config) {
+  return {
+    ...config,
+    globalSetup: '<rootDir>/__tests__/support/jest/startTestEmulators.js',
+    globalTeardown: '<rootDir>/__tests__/support/jest/stopTestEmulators.js',
+    setupFiles: [
+      '<rootDir>/dev/emulators/selectTestEmulators.js',
+      ...(config.setupFiles ?? []),
+    ],
+  };
+}
+
+module.exports = {
+  // Each worker has its own set of emulators.
+  maxWorkers: os.availableParallelism() >= 4 ? 3 : 2,
+  testTimeout: 60_000,
+  projects: [
+    defineProject('unit', appProject),
+    defineProject('rules', addEmulators(nodeProject)),
+    defineProject('functions', addEmulators(nodeProject)),
+    defineProject('screens', addEmulators(appProject)),
+    defineProject('acceptance', addEmulators(appProject)),
+    defineProject('e2e', addEmulators(nodeProject)),
+    defineProject('native', nodeProject),
+  ],
+};
