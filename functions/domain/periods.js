@@ -1,4 +1,5 @@
 export const DAY_MS = 24 * 60 * 60 * 1000;
+export const ALL_TIME_PERIOD_ID = 'allTime';
 
 /** Returns the UTC day as YYYY-MM-DD. */
 export function getDayId(date) {
@@ -8,6 +9,14 @@ export function getDayId(date) {
 /** Returns the UTC month as YYYY-MM. */
 export function getMonthId(date) {
   return getDayId(date).slice(0, 7);
+}
+
+export function getMonthPeriodId(date) {
+  return `month-${getMonthId(date)}`;
+}
+
+export function getCompetitionPeriodId(competitionId) {
+  return `competition-${competitionId}`;
 }
 
 /** A competition covers [startAt, endAt). Each value is a Date or an ISO 8601 string. */

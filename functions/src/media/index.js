@@ -1,1 +1,2 @@
-export {};
+export {deleteUnusedMedia} from './deleteUnusedMedia.js';
+export {serveMedia} from './serveMedia.js';

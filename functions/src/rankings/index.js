@@ -1,1 +1,1 @@
-export {};
+export {getRankings} from './getRankings.js';

@@ -1,0 +1,3 @@
+import {z} from 'zod';
+
+export const mediaUrlSchema = z.url().max(2048);

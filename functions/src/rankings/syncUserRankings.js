@@ -1,0 +1,38 @@
+import {firestore} from '../core/firebase.js';
+import {getRankingCounts, sumCounts} from '../statistics/counts.js';
+import {queryUserEntries} from './queryUserEntries.js';
+
+async function readPointsByPath(transaction, userId) {
+  const {docs} = await transaction.get(
+    firestore.collection('contributions').where('userId', '==', userId),
+  );
+  return sumCounts(docs.map(document => getRankingCounts(document.data())));
+}
+
+/**
+ * Rebuilds a user's ranking entries from their contributions. A suspended or deleted user is
+ * left with none. Idempotent; call it after isSuspended changes.
+ */
+export async function syncUserRankings(userId) {
+  await firestore.runTransaction(async transaction => {
+    const user = await transaction.get(firestore.doc(`users/${userId}`));
+    const entries = await transaction.get(queryUserEntries(userId));
+    const isRanked = user.exists && !user.get('isSuspended');
+    const pointsByPath = isRanked
+      ? await readPointsByPath(transaction, userId)
+      : {};
+
+    for (const {ref} of entries.docs) {
+      if (!(ref.path in pointsByPath)) {
+        transaction.delete(ref);
+      }
+    }
+    for (const [entryPath, points] of Object.entries(pointsByPath)) {
+      transaction.set(firestore.doc(entryPath), {
+        userId,
+        displayName: user.get('displayName'),
+        ...points,
+      });
+    }
+  });
+}

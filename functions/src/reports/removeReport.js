@@ -1,0 +1,28 @@
+import {z} from 'zod';
+import {defineCallable} from '../core/defineCallable.js';
+import {firestore} from '../core/firebase.js';
+import {assertNotCleaned, assertReporter} from './reportAssertions.js';
+import {findContribution, readReportState} from './reportState.js';
+import {writeTombstone} from './writeTombstone.js';
+
+const schema = z.strictObject({reportId: z.guid()});
+
+export async function handleRemoveReport({caller, input: {reportId}, now}) {
+  await firestore.runTransaction(async transaction => {
+    const state = await readReportState(transaction, reportId);
+    if (state.report?.status === 'removed') {
+      return;
+    }
+    // An unknown id gets a tombstone too, so that a delayed submission cannot publish it.
+    if (state.report) {
+      assertReporter(findContribution(state, caller.id), reportId);
+      assertNotCleaned(state.report);
+    }
+    await writeTombstone(transaction, {state, reportId, now});
+  });
+}
+
+export const removeReport = defineCallable({
+  schema,
+  handler: handleRemoveReport,
+});
