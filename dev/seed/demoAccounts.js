@@ -41,7 +41,7 @@ export const COMMUNITY_ACCOUNTS = {
   marc: defineAccount('marc', 'Marc V.'),
 };
 
-function createReportId(serialNumber) {
+export function createReportId(serialNumber) {
   return `00000000-0000-4000-8000-${String(serialNumber).padStart(12, '0')}`;
 }
 
@@ -61,4 +61,9 @@ export const DEMO_REPORT_IDS = {
   anonymous: createReportId(6),
   // A tombstone.
   removed: createReportId(7),
+};
+
+export const DEMO_COMPETITION_IDS = {
+  active: 'demo-city-sweep',
+  ended: 'demo-riverbank-rally',
 };

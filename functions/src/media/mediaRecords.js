@@ -76,9 +76,9 @@ function getMediaKeys(urls) {
 }
 
 /** Marks verified uploads as used by the document path usedBy. Skips null and external URLs. */
-export function claimMedia(transaction, urls, usedBy) {
+export function claimMedia(writer, urls, usedBy) {
   for (const key of getMediaKeys(urls)) {
-    transaction.update(getMediaReference(key), {usedBy});
+    writer.update(getMediaReference(key), {usedBy});
   }
 }
 

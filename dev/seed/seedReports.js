@@ -1,0 +1,89 @@
+import {randomUUID} from 'node:crypto';
+import {encodePhoto} from '../../functions/src/media/encodePhoto';
+import {storeMedia} from '../../functions/src/media/storeMedia';
+import {handleMarkReportCleaned} from '../../functions/src/reports/markReportCleaned';
+import {handleRemoveReport} from '../../functions/src/reports/removeReport';
+import {handleSubmitReport} from '../../functions/src/reports/submitReport';
+import {DEMO_ACCOUNTS, DEMO_REPORT_IDS} from './demoAccounts';
+import {drawPhoto} from './photos/drawPhoto';
+import {planNotableReports} from './planNotableReports';
+import {planReports} from './planReports';
+
+const variantsCache = new Map();
+
+async function uploadPhoto(uploader, picture, now) {
+  const cacheKey = JSON.stringify(picture);
+  if (!variantsCache.has(cacheKey)) {
+    variantsCache.set(cacheKey, drawPhoto(picture).then(encodePhoto));
+  }
+  return storeMedia({
+    key: `${randomUUID()}.jpg`,
+    variants: await variantsCache.get(cacheKey),
+    uploaderId: uploader.id,
+    now,
+  });
+}
+
+async function submitReport(plan) {
+  const {reporter, scene, reportedAt, photoCount = 1} = plan;
+  const photoUrls = [];
+  for (let index = 0; index < photoCount; index++) {
+    const shapeNames = scene.shapeNames.slice(index);
+    const picture = {ground: scene.ground, shapeNames};
+    photoUrls.push(await uploadPhoto(reporter, picture, reportedAt));
+  }
+  await handleSubmitReport({
+    caller: reporter,
+    input: {
+      clientId: plan.id,
+      photoUrls,
+      categoryIds: scene.categoryIds,
+      comment: scene.comment,
+      isNameHidden: plan.isNameHidden,
+      ...plan.position,
+    },
+    now: reportedAt,
+  });
+}
+
+async function cleanReport(plan) {
+  const {cleaner, cleanedAt} = plan;
+  const picture = {ground: plan.scene.ground, shapeNames: []};
+  const cleanPhotoUrl =
+    cleaner === plan.reporter
+      ? null
+      : await uploadPhoto(cleaner, picture, cleanedAt);
+  await handleMarkReportCleaned({
+    caller: cleaner,
+    input: {reportId: plan.id, cleanPhotoUrl, ...plan.position},
+    now: cleanedAt,
+  });
+}
+
+export async function seedReports({now}) {
+  const plans = [...planReports(now), ...planNotableReports(now)].sort(
+    (first, second) => first.reportedAt - second.reportedAt,
+  );
+  // Transactions that share a user contend, so only different reporters run concurrently.
+  const reporters = new Set(plans.map(plan => plan.reporter));
+  await Promise.all(
+    [...reporters].map(async reporter => {
+      for (const plan of plans.filter(each => each.reporter === reporter)) {
+        await submitReport(plan);
+        if (plan.cleaner === reporter) {
+          await cleanReport(plan);
+        }
+      }
+    }),
+  );
+  for (const plan of plans) {
+    if (plan.cleaner && plan.cleaner !== plan.reporter) {
+      await cleanReport(plan);
+    }
+  }
+  await handleRemoveReport({
+    caller: DEMO_ACCOUNTS.neighbour,
+    input: {reportId: DEMO_REPORT_IDS.removed},
+    now,
+  });
+}
