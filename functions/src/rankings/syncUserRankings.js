@@ -2,10 +2,11 @@ import {firestore} from '../core/firebase.js';
 import {getRankingCounts, sumCounts} from '../statistics/counts.js';
 import {queryUserEntries} from './queryUserEntries.js';
 
-async function readPointsByPath(transaction, userId) {
-  const {docs} = await transaction.get(
-    firestore.collection('contributions').where('userId', '==', userId),
-  );
+async function readPointsByPath(userId) {
+  const {docs} = await firestore
+    .collection('contributions')
+    .where('userId', '==', userId)
+    .get();
   return sumCounts(docs.map(document => getRankingCounts(document.data())));
 }
 
@@ -15,12 +16,11 @@ async function readPointsByPath(transaction, userId) {
  */
 export async function syncUserRankings(userId) {
   await firestore.runTransaction(async transaction => {
+    // Each change of points also writes the user document, so its lock covers the queries.
     const user = await transaction.get(firestore.doc(`users/${userId}`));
-    const entries = await transaction.get(queryUserEntries(userId));
+    const entries = await queryUserEntries(userId).get();
     const isRanked = user.exists && !user.get('isSuspended');
-    const pointsByPath = isRanked
-      ? await readPointsByPath(transaction, userId)
-      : {};
+    const pointsByPath = isRanked ? await readPointsByPath(userId) : {};
 
     for (const {ref} of entries.docs) {
       if (!(ref.path in pointsByPath)) {

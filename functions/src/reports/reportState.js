@@ -22,9 +22,12 @@ export async function readReportState(transaction, reportId) {
   if (!snapshot.exists) {
     return {report: undefined, contributions: []};
   }
-  const {docs} = await transaction.get(
-    firestore.collection('contributions').where('reportId', '==', reportId),
-  );
+  // Each change of a contribution also writes its report, so the report's lock covers this query.
+  // Inside the transaction it would lock an index range (in the emulator, the whole collection).
+  const {docs} = await firestore
+    .collection('contributions')
+    .where('reportId', '==', reportId)
+    .get();
   return {
     report: snapshot.data(),
     contributions: docs.map(document => document.data()),
