@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {parseEnv} from 'node:util';
-import {getPorts, LOOPBACK_HOST, PROJECT_ID} from './settings';
+import {getFunctionsUrl, getPorts, LOOPBACK_HOST, PROJECT_ID} from './settings';
 
 const PARAMETERS_PATH = path.join(
   __dirname,
@@ -16,6 +16,8 @@ export function selectEmulators(portOffset) {
     FIREBASE_CONFIG: JSON.stringify({projectId: PROJECT_ID}),
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
+    FIREBASE_EMULATOR_HUB: `${LOOPBACK_HOST}:${ports.hub}`,
+    PUBLIC_FUNCTIONS_URL: getFunctionsUrl(portOffset),
     // Without this, firebase-admin probes the cloud metadata address.
     METADATA_SERVER_DETECTION: 'none',
   });

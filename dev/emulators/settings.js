@@ -19,11 +19,17 @@ export function getTestPortOffset(
 }
 
 export function getPorts(portOffset = 0) {
-  const {auth, firestore, functions} = firebaseConfig.emulators;
+  const {auth, firestore, functions, hub} = firebaseConfig.emulators;
   return {
     auth: auth.port + portOffset,
     firestore: firestore.port + portOffset,
     functions: functions.port + portOffset,
+    hub: hub.port + portOffset,
     preview: PREVIEW_PORT + portOffset,
   };
+}
+
+export function getFunctionsUrl(portOffset) {
+  const {functions} = getPorts(portOffset);
+  return `http://${LOOPBACK_HOST}:${functions}/${PROJECT_ID}/us-central1`;
 }

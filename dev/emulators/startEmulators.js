@@ -4,7 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 import firebaseConfig from '../../firebase.json';
 import {isPortListening} from './isPortListening';
-import {getPorts, PROJECT_ID} from './settings';
+import {getFunctionsUrl, getPorts, PROJECT_ID} from './settings';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 const READY_MESSAGE = 'All emulators ready';
@@ -86,6 +86,7 @@ export async function startEmulators({portOffset, dataDirectory}) {
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
         ...process.env,
         METADATA_SERVER_DETECTION: 'none',
+        PUBLIC_FUNCTIONS_URL: getFunctionsUrl(portOffset),
         TMPDIR: logDirectory,
       },
     },
