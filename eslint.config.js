@@ -58,6 +58,7 @@ module.exports = [
   {ignores: ['android/', 'ios/', 'vendor/', 'coverage/']},
   ...reactNativeConfig,
   {
+    languageOptions: {globals: {TextEncoder: false}},
     rules: {
       'no-empty': 'error',
       'no-unused-vars': ['error', {ignoreRestSiblings: true}],
@@ -107,6 +108,10 @@ module.exports = [
         'error',
         {
           mode: 'jsx-only',
+          callees: {include: ['showSnackbar', 'joinDetails']},
+          'object-properties': {
+            include: ['label', 'title', 'message', 'description'],
+          },
           'jsx-attributes': {
             include: [
               'accessibilityLabel',

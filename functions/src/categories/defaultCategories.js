@@ -96,7 +96,7 @@ export const DEFAULT_CATEGORIES = [
       es: 'Electrónico',
       de: 'Elektronik',
       it: 'Elettronica',
-      pt: 'Eletrónico',
+      pt: 'Eletrônico',
       ar: 'إلكترونيات',
       zh: '电子垃圾',
     },
