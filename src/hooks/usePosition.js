@@ -1,0 +1,63 @@
+import {useIsFocused} from '@react-navigation/native';
+import {MAX_CLEANUP_DISTANCE_METERS} from '@tidypin/domain';
+import {useEffect, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {
+  selectForegroundCount,
+  selectLastPosition,
+  setLastPosition,
+} from '../store/deviceSlice';
+import {classifyError} from '../utils/errors';
+import {usePermission} from './usePermission';
+import {useServices} from './useServices';
+
+const STATUSES_BY_REASON = {
+  'location-denied': 'denied',
+  'location-disabled': 'disabled',
+};
+
+/**
+ * Watches GPS while the screen is focused; it does not ask for the permission. `status` is
+ * 'locating', 'ready', 'denied', 'disabled' or 'unavailable'. `position` is the last known fix,
+ * which is current only while the status is 'ready'.
+ */
+export function usePosition() {
+  const {geolocation} = useServices();
+  const dispatch = useDispatch();
+  const isFocused = useIsFocused();
+  const permission = usePermission('location');
+  const lastPosition = useSelector(selectLastPosition);
+  const foregroundCount = useSelector(selectForegroundCount);
+  const [watchStatus, setWatchStatus] = useState('locating');
+  const [attemptId, setAttemptId] = useState(0);
+  const isWatching = isFocused && permission.isGranted;
+
+  useEffect(() => {
+    if (!isWatching) {
+      return undefined;
+    }
+    const stopWatching = geolocation.watchPosition(
+      position => {
+        dispatch(setLastPosition(position));
+        setWatchStatus('ready');
+      },
+      error =>
+        setWatchStatus(
+          STATUSES_BY_REASON[classifyError(error).reason] ?? 'unavailable',
+        ),
+    );
+    return () => {
+      stopWatching();
+      setWatchStatus('locating');
+    };
+  }, [geolocation, dispatch, isWatching, foregroundCount, attemptId]);
+
+  const position = permission.isMissing ? null : lastPosition;
+  return {
+    status: permission.isMissing ? 'denied' : watchStatus,
+    position,
+    isApproximate: position?.accuracyMeters > MAX_CLEANUP_DISTANCE_METERS,
+    permission,
+    retry: () => setAttemptId(attemptId + 1),
+  };
+}

@@ -1,0 +1,117 @@
+import {useEffect, useState} from 'react';
+import {useDispatch, useSelector, useStore} from 'react-redux';
+import {subscribeToAccount} from '../services/firebase/accounts';
+import {subscribeToCategories} from '../services/firebase/categories';
+import {subscribeToProfile} from '../services/firebase/users';
+import {useRefreshClaimsMutation} from '../store/accountsApi';
+import {api} from '../store/api';
+import {setCategories} from '../store/categoriesSlice';
+import {selectIsOnline} from '../store/deviceSlice';
+import {updatePreferences} from '../store/preferencesSlice';
+import {
+  endSession,
+  selectProfile,
+  selectUserId,
+  setProfile,
+  startSession,
+} from '../store/sessionSlice';
+import {useServices} from './useServices';
+
+const RESUBSCRIBE_DELAY_MS = 10_000;
+
+/** The stored session stands until Firebase Auth answers, which can take a minute offline. */
+function useAccountSync() {
+  const {firebase} = useServices();
+  const store = useStore();
+
+  useEffect(
+    () =>
+      subscribeToAccount(firebase, account => {
+        const storedUserId = selectUserId(store.getState());
+        if (storedUserId && storedUserId !== account?.userId) {
+          store.dispatch(endSession());
+        }
+        if (account) {
+          store.dispatch(startSession(account));
+        }
+      }),
+    [firebase, store],
+  );
+}
+
+function useProfileSync(userId) {
+  const {firebase} = useServices();
+  const store = useStore();
+  const [attemptId, setAttemptId] = useState(0);
+
+  useEffect(() => {
+    if (!userId) {
+      return undefined;
+    }
+
+    function storeProfile(profile) {
+      if (
+        profile &&
+        profile.language !== selectProfile(store.getState())?.language
+      ) {
+        store.dispatch(updatePreferences({language: profile.language}));
+      }
+      store.dispatch(setProfile(profile));
+    }
+
+    // Firestore ends a listener after an error.
+    let resubscribeTimer;
+    function onError() {
+      resubscribeTimer ??= setTimeout(
+        () => setAttemptId(attemptId + 1),
+        RESUBSCRIBE_DELAY_MS,
+      );
+    }
+
+    const unsubscribeFromProfile = subscribeToProfile(firebase, userId, {
+      onData: storeProfile,
+      onError,
+    });
+    const unsubscribeFromCategories = subscribeToCategories(firebase, {
+      onData: categories => store.dispatch(setCategories(categories)),
+      onError,
+    });
+    return () => {
+      clearTimeout(resubscribeTimer);
+      unsubscribeFromProfile();
+      unsubscribeFromCategories();
+    };
+  }, [firebase, store, userId, attemptId]);
+}
+
+/** A role or membership change reaches the ID token without a new sign-in. */
+function useClaimsSync() {
+  const isOnline = useSelector(selectIsOnline);
+  const {role, orgId, claimsUpdatedAt} = useSelector(selectProfile) ?? {};
+  const [refreshClaims] = useRefreshClaimsMutation();
+
+  useEffect(() => {
+    if (role && isOnline) {
+      refreshClaims({role, orgId});
+    }
+  }, [refreshClaims, role, orgId, claimsUpdatedAt, isOnline]);
+}
+
+export function useSessionSync() {
+  const dispatch = useDispatch();
+  const userId = useSelector(selectUserId);
+
+  useAccountSync();
+  useProfileSync(userId);
+  useClaimsSync();
+
+  // No result that one account read is left for the next.
+  useEffect(() => {
+    if (!userId) {
+      return undefined;
+    }
+    return () => {
+      dispatch(api.util.resetApiState());
+    };
+  }, [dispatch, userId]);
+}
