@@ -1,0 +1,34 @@
+import {useMemo} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {PaperProvider} from 'react-native-paper';
+import {useSelector} from 'react-redux';
+import {useServices} from '../hooks/useServices';
+import {createI18n} from '../i18n/createI18n';
+import {findSupportedLanguage} from '../i18n/languages';
+import {selectPreferences} from '../store/preferencesSlice';
+import {createPaperTheme} from '../theme';
+import {Icon} from './Icon';
+
+const PAPER_SETTINGS = {
+  icon: ({name, size, color}) => <Icon name={name} size={size} color={color} />,
+};
+
+/** Provides the translations and the theme, whose fonts depend on the language. */
+export function AppearanceProvider({children}) {
+  const {locale} = useServices();
+  const chosenLanguage = useSelector(
+    state => selectPreferences(state).language,
+  );
+  const language =
+    chosenLanguage ?? findSupportedLanguage(locale.getPreferredLanguages());
+  const i18n = useMemo(() => createI18n(language), [language]);
+  const theme = useMemo(() => createPaperTheme(language), [language]);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+        {children}
+      </PaperProvider>
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,67 @@
+import {StyleSheet, View} from 'react-native';
+import {colors, spacing} from '../theme';
+import {joinDetails} from '../utils/joinDetails';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {Touchable} from './Touchable';
+
+/** `start` replaces the icon and `end` replaces the chevron. Without onPress, it is plain text. */
+export function ListRow({
+  title,
+  description,
+  icon,
+  iconColor = colors.primary,
+  titleColor,
+  start,
+  end,
+  onPress,
+  style,
+  ...touchableProps
+}) {
+  const content = (
+    <>
+      {start ?? (icon && <Icon name={icon} color={iconColor} />)}
+      <View style={styles.texts}>
+        <AppText
+          variant="label"
+          color={touchableProps.isDisabled ? colors.textMuted : titleColor}>
+          {title}
+        </AppText>
+        {Boolean(description) && (
+          <AppText variant="caption" color={colors.textMuted}>
+            {description}
+          </AppText>
+        )}
+      </View>
+      {end ??
+        (onPress && (
+          <Icon name="chevron-right" size={20} color={colors.textMuted} />
+        ))}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={[styles.row, style]}>{content}</View>;
+  }
+  return (
+    <Touchable
+      label={joinDetails(title, description)}
+      onPress={() => onPress()}
+      style={[styles.row, style]}
+      {...touchableProps}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: {flex: 1},
+});

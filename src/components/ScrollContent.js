@@ -1,0 +1,31 @@
+import {ScrollView, StyleSheet} from 'react-native';
+import {useBottomInset} from '../hooks/useBottomInset';
+import {spacing} from '../theme';
+import {PullToRefresh} from './PullToRefresh';
+
+/** A screen's scrolling body, with the gutter, gaps between children and bottom clearance. */
+export function ScrollContent({onRefresh, contentStyle, ...scrollViewProps}) {
+  const bottomInset = useBottomInset();
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+      contentContainerStyle={[
+        styles.content,
+        {paddingBottom: bottomInset + spacing.lg},
+        contentStyle,
+      ]}
+      {...scrollViewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+});

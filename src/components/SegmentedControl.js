@@ -1,0 +1,50 @@
+import {StyleSheet, View} from 'react-native';
+import {colors, radii, spacing} from '../theme';
+import {AppText} from './AppText';
+import {Touchable} from './Touchable';
+
+/** `options` is a list of `{value, label}`; `label` names the group for screen readers. */
+export function SegmentedControl({label, options, value, onChange, style}) {
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}>
+            <View style={[styles.pill, isSelected && styles.selected]}>
+              <AppText
+                variant="label"
+                color={isSelected ? colors.onPrimary : colors.textMuted}
+                isCentered
+                maxFontSizeMultiplier={1.3}>
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    borderRadius: radii.round,
+    backgroundColor: colors.surface,
+  },
+  segment: {flexGrow: 1, flexShrink: 1, padding: spacing.xs},
+  pill: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.round,
+  },
+  selected: {backgroundColor: colors.primary},
+});
