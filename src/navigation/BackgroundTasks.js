@@ -1,0 +1,4 @@
+/** Runs the work that lasts as long as a user is signed in, whichever screen is open. */
+export function BackgroundTasks() {
+  return null;
+}

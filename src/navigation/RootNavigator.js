@@ -1,0 +1,52 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createStackNavigator} from '@react-navigation/stack';
+import {Portal} from 'react-native-paper';
+import {useSelector} from 'react-redux';
+import {useDeviceSync} from '../hooks/useDeviceSync';
+import {useDirectionPrompt} from '../hooks/useDirectionPrompt';
+import {useServices} from '../hooks/useServices';
+import {useSessionSync} from '../hooks/useSessionSync';
+import {selectProfile, selectUserId} from '../store/sessionSlice';
+import {navigationTheme} from '../theme';
+import {BackgroundTasks} from './BackgroundTasks';
+import {linking} from './linking';
+import {navigationRef} from './navigationRef';
+import {STACK_ROUTES} from './stackRoutes';
+
+const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
+
+function selectSessionStage(state) {
+  if (!selectUserId(state)) {
+    return 'signedOut';
+  }
+  return selectProfile(state) ? 'signedIn' : 'awaitingProfile';
+}
+
+const Stack = createStackNavigator();
+
+export function RootNavigator() {
+  const {splashScreen} = useServices();
+  const stage = useSelector(selectSessionStage);
+
+  useDeviceSync();
+  useSessionSync();
+  useDirectionPrompt();
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      linking={linking}
+      onReady={() => splashScreen.hide()}>
+      {/* Sheets render in this host, where the navigation, confirm and snackbar contexts exist. */}
+      <Portal.Host>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+          {STACK_ROUTES[stage].map(route => (
+            <Stack.Screen key={route.name} navigationKey={stage} {...route} />
+          ))}
+        </Stack.Navigator>
+        {stage === 'signedIn' && <BackgroundTasks />}
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

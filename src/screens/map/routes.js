@@ -1,0 +1,3 @@
+import {AroundMeScreen} from './AroundMeScreen';
+
+export const mapRoutes = [{name: 'AroundMe', component: AroundMeScreen}];
