@@ -1,1 +1,1 @@
-export {};
+export {deliverMessage} from './deliverMessage.js';

@@ -1,1 +1,1 @@
-export {};
+export {notifyReportCleaned} from './notifyReportCleaned.js';
