@@ -1,1 +1,1 @@
-export {};
+export {flagAbuse} from './flagAbuse.js';
