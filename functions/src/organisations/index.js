@@ -1,1 +1,1 @@
-export {};
+export {applyForOrganisation} from './applyForOrganisation.js';

@@ -1,0 +1,67 @@
+import {firestore} from '../core/firebase.js';
+import {syncClaims} from '../core/userAccess.js';
+import {queryMembers, writeMembership} from './membership.js';
+
+/** Its bins still stand in the street and stay on the map, but nobody is left to close an incident. */
+async function dissolveOrganisation(transaction, organisation, now) {
+  if (['pending', 'rejected'].includes(organisation.get('status'))) {
+    transaction.delete(organisation.ref);
+    return;
+  }
+  const openIncidents = await transaction.get(
+    firestore
+      .collection('incidents')
+      .where('orgId', '==', organisation.id)
+      .where('status', '==', 'open'),
+  );
+  for (const incident of openIncidents.docs) {
+    transaction.update(incident.ref, {status: 'closed', closedAt: now});
+  }
+  transaction.update(organisation.ref, {
+    applicantId: null,
+    contact: null,
+    verified: false,
+    status: 'revoked',
+  });
+}
+
+async function transferOrganisation(transaction, organisation, now) {
+  const members = await transaction.get(queryMembers(organisation.id).limit(2));
+  const successor = members.docs.find(
+    member => member.id !== organisation.get('applicantId'),
+  );
+  if (successor) {
+    transaction.update(organisation.ref, {applicantId: successor.id});
+  } else {
+    await dissolveOrganisation(transaction, organisation, now);
+  }
+}
+
+/**
+ * Ends a user's membership and deletes their invitations. An applicant's organisation passes to its
+ * longest-standing member. Idempotent, and works after the user document has been deleted.
+ */
+export async function detachMember({userId, now}) {
+  const hasProfile = await firestore.runTransaction(async transaction => {
+    const user = await transaction.get(firestore.doc(`users/${userId}`));
+    const invitations = await transaction.get(
+      firestore.collection('invitations').where('creatorId', '==', userId),
+    );
+    const organisations = await transaction.get(
+      firestore.collection('organisations').where('applicantId', '==', userId),
+    );
+    if (!organisations.empty) {
+      await transferOrganisation(transaction, organisations.docs[0], now);
+    }
+    for (const invitation of invitations.docs) {
+      transaction.delete(invitation.ref);
+    }
+    if (user.exists) {
+      writeMembership(transaction, user, {orgId: null});
+    }
+    return user.exists;
+  });
+  if (hasProfile) {
+    await syncClaims(userId);
+  }
+}
