@@ -1,37 +1,27 @@
 import {persistReducer, persistStore} from 'redux-persist';
-import {AppError} from '../utils/errors';
-
-/** Raising this needs a migration for every slice whose shape changes. */
-export const STORAGE_VERSION = 1;
+import {createSliceStorage, STORAGE_VERSION} from './createSliceStorage';
 
 const KEY_PREFIX = 'tidypin:';
 
+// The server has no copy of these slices, so a failed read blocks their writes until the next launch.
+const IRREPLACEABLE_SLICE_NAMES = ['queue', 'drafts'];
+
 /** Stores each slice under its own key, so that a large cache cannot endanger the queue. */
 export function createPersistence(storage) {
-  const writeErrors = new Map();
+  const storagesBySliceName = new Map();
   let persistor;
-
-  // redux-persist discards write errors, so they are recorded here for flushStorage.
-  async function setItem(key, value) {
-    try {
-      await storage.setItem(key, value);
-      writeErrors.delete(key);
-    } catch (error) {
-      writeErrors.set(key, error);
-    }
-  }
 
   return {
     persistSlice(slice) {
+      const sliceStorage = createSliceStorage(storage, {
+        isIrreplaceable: IRREPLACEABLE_SLICE_NAMES.includes(slice.name),
+      });
+      storagesBySliceName.set(slice.name, sliceStorage);
       const config = {
         key: slice.name,
         keyPrefix: KEY_PREFIX,
         version: STORAGE_VERSION,
-        storage: {
-          setItem,
-          getItem: key => storage.getItem(key),
-          removeItem: key => storage.removeItem(key),
-        },
+        storage: sliceStorage,
         // After its default timeout of 5 s, redux-persist rehydrates an empty state.
         timeout: 0,
       };
@@ -46,13 +36,7 @@ export function createPersistence(storage) {
     /** Writes every pending change. Rejects if the slice sliceName could not be written. */
     async flushStorage(sliceName) {
       await persistor.flush();
-      const error = writeErrors.get(KEY_PREFIX + sliceName);
-      if (error) {
-        throw new AppError(
-          'storage-full',
-          `Cannot store ${sliceName}: ${error.message}`,
-        );
-      }
+      await storagesBySliceName.get(sliceName)?.ensureWritten();
     },
   };
 }

@@ -1,0 +1,24 @@
+export {editQueuedReport, enqueueCleanup, enqueueReport} from './enqueueThunks';
+export {getUploadProgress} from './getPendingStages';
+export {
+  deleteQueuedCleanup,
+  deleteQueuedReport,
+  eraseUserQueue,
+  retryQueueItem,
+} from './itemThunks';
+export {deleteOrphanedPhotos, discardPhoto, importPhoto} from './photoThunks';
+export {
+  queueActivitySlice,
+  selectCompletedItems,
+  setEditedReportId,
+} from './queueActivitySlice';
+export {
+  selectCleanupDelivery,
+  selectQueueItem,
+  selectQueueItemCount,
+  selectQueueItems,
+  selectQueueStatus,
+  selectReportDelivery,
+} from './queueSelectors';
+export {queueSlice} from './queueSlice';
+export {startQueueRunner} from './startQueueRunner';

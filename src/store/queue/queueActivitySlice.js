@@ -1,0 +1,69 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {endSession} from '../sessionSlice';
+
+const MAX_COMPLETED_ITEM_COUNT = 100;
+
+const initialState = {
+  activeItemIds: [],
+  // One entry for each change that is being written to storage.
+  lockedItemIds: [],
+  // The report that is open in the edit form.
+  editedReportId: null,
+  // Items that have left the queue, newest first.
+  completedItems: [],
+};
+
+function removeFirstOccurrence(values, value) {
+  const index = values.indexOf(value);
+  if (index !== -1) {
+    values.splice(index, 1);
+  }
+}
+
+/** The queue's progress flags. They are not persisted, so a restart leaves no item "uploading". */
+export const queueActivitySlice = createSlice({
+  name: 'queueActivity',
+  initialState,
+  reducers: {
+    activateItem(state, {payload: itemId}) {
+      state.activeItemIds.push(itemId);
+    },
+    deactivateItem(state, {payload: itemId}) {
+      removeFirstOccurrence(state.activeItemIds, itemId);
+    },
+    lockItem(state, {payload: itemId}) {
+      state.lockedItemIds.push(itemId);
+    },
+    unlockItem(state, {payload: itemId}) {
+      removeFirstOccurrence(state.lockedItemIds, itemId);
+    },
+    setEditedReportId(state, {payload: reportId}) {
+      state.editedReportId = reportId;
+    },
+    addCompletedItem(state, {payload: item}) {
+      state.completedItems = [
+        item,
+        ...state.completedItems.filter(({id}) => id !== item.id),
+      ].slice(0, MAX_COMPLETED_ITEM_COUNT);
+    },
+  },
+  extraReducers: builder => builder.addCase(endSession, () => initialState),
+  selectors: {
+    selectActiveItemIds: state => state.activeItemIds,
+    selectCompletedItems: state => state.completedItems,
+    selectIsItemLocked: (state, item) =>
+      state.lockedItemIds.includes(item.id) ||
+      state.editedReportId === item.reportId,
+  },
+});
+
+export const {
+  activateItem,
+  deactivateItem,
+  lockItem,
+  unlockItem,
+  setEditedReportId,
+  addCompletedItem,
+} = queueActivitySlice.actions;
+export const {selectActiveItemIds, selectCompletedItems, selectIsItemLocked} =
+  queueActivitySlice.selectors;
