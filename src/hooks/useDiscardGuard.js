@@ -1,26 +1,15 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useConfirm} from './useConfirm';
+import {useConfirmDiscard} from './useConfirmDiscard';
 
 /** Asks before the user leaves with unsaved input. Returns `closeScreen`, which leaves without asking. */
 export function useDiscardGuard(hasUnsavedInput) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const isClosing = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({data}) => {
-    const canLeave =
-      isClosing.current ||
-      (await confirm({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      }));
-    if (canLeave) {
+    if (isClosing.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });

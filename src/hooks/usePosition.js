@@ -18,8 +18,8 @@ const STATUSES_BY_REASON = {
 
 /**
  * Watches GPS while the screen is focused; it does not ask for the permission. `status` is
- * 'locating', 'ready', 'denied', 'disabled' or 'unavailable'. `position` is the last known fix,
- * which is current only while the status is 'ready'.
+ * 'locating', 'ready', 'denied', 'disabled' or 'unavailable'. `position` is the last known fix;
+ * preciseFix is that fix while it is current and not approximate, and null otherwise.
  */
 export function usePosition() {
   const {geolocation} = useServices();
@@ -53,10 +53,10 @@ export function usePosition() {
   }, [geolocation, dispatch, isWatching, foregroundCount, attemptId]);
 
   const position = permission.isMissing ? null : lastPosition;
-  return {
-    status: permission.isMissing ? 'denied' : watchStatus,
-    position,
-    isApproximate: position?.accuracyMeters > MAX_CLEANUP_DISTANCE_METERS,
+  const isApproximate = position?.accuracyMeters > MAX_CLEANUP_DISTANCE_METERS;
+return {
+status: permission.isMissing ? 'denied' : watchStatus, position, isApproximate,
+preciseFix: watchStatus === 'ready' && !isApproximate ? position : null,
     permission,
     retry: () => setAttemptId(attemptId + 1),
   };
