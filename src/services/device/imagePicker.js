@@ -1,0 +1,52 @@
+import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {AppError} from '../../utils/errors';
+import {permissions} from './permissions';
+
+const CAMERA_REASONS = {
+  camera_unavailable: 'camera-unavailable',
+  permission: 'camera-denied',
+};
+
+function getPhotoUris(
+  {assets = [], errorCode, errorMessage},
+  reasonsByCode = {},
+) {
+  if (errorCode) {
+    throw new AppError(
+      reasonsByCode[errorCode] ?? 'photo-unreadable',
+      `The image picker returned ${errorCode}: ${errorMessage ?? 'no errorMessage'}`,
+    );
+  }
+  const uris = assets.map(asset => asset?.uri);
+  if (!uris.every(Boolean)) {
+    throw new AppError('photo-unreadable', 'A picked asset has no uri');
+  }
+  return uris;
+}
+
+async function takePhoto() {
+  // launchCamera fails on Android while the declared CAMERA permission is not granted.
+  const status = await permissions.requestPermission('camera');
+  if (status !== 'granted') {
+    throw new AppError(
+      status === 'unavailable' ? 'camera-unavailable' : 'camera-denied',
+      `The camera permission is ${status}`,
+    );
+  }
+  const response = await launchCamera({
+    mediaType: 'photo',
+    presentationStyle: 'fullScreen',
+  });
+  return getPhotoUris(response, CAMERA_REASONS)[0] ?? null;
+}
+
+async function pickPhotos(maxCount) {
+  const response = await launchImageLibrary({
+    mediaType: 'photo',
+    selectionLimit: maxCount,
+  });
+  // Android's fallback document picker ignores selectionLimit.
+  return getPhotoUris(response).slice(0, maxCount);
+}
+
+export const imagePicker = {takePhoto, pickPhotos};

@@ -1,0 +1,72 @@
+import notifee, {AndroidImportance, EventType} from '@notifee/react-native';
+import {Platform} from 'react-native';
+import {colors} from '../../theme/colors';
+
+// notifee renders the title and body as HTML on Android, and both can hold users' text.
+function escapeText(text) {
+  return Platform.OS === 'android'
+    ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')
+    : text;
+}
+
+function parseData(notification) {
+  return JSON.parse(notification.data.json);
+}
+
+async function displayNotification({id, title, body, channel, data}) {
+  // Creating an existing channel only renames it, which follows a language change.
+  await notifee.createChannel({
+    ...channel,
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
+  await notifee.displayNotification({
+    id,
+    title: escapeText(title),
+    body: escapeText(body),
+    // notifee rejects null and boolean values in data.
+    data: {json: JSON.stringify(data)},
+    android: {
+      channelId: channel.id,
+      smallIcon: 'ic_notification',
+      color: colors.primary,
+      // Without a press action, a tap does not open the app.
+      pressAction: {id: 'default'},
+    },
+    ios: {sound: 'default'},
+  });
+}
+
+async function getInitialNotification() {
+  const launchEvent = await notifee.getInitialNotification();
+  return launchEvent ? parseData(launchEvent.notification) : null;
+}
+
+/** Call once, at start-up: notifee accepts a single background handler. */
+export function createNotifications() {
+  const pressListeners = new Set();
+
+  async function handleEvent({type, detail}) {
+    if (type === EventType.PRESS) {
+      pressListeners.forEach(listener =>
+        listener(parseData(detail.notification)),
+      );
+    }
+  }
+
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(handleEvent);
+
+  return {
+    displayNotification,
+    getInitialNotification,
+    cancelNotification: id => notifee.cancelNotification(id),
+    cancelAllNotifications: () => notifee.cancelAllNotifications(),
+    onNotificationPress(listener) {
+      pressListeners.add(listener);
+      return () => {
+        pressListeners.delete(listener);
+      };
+    },
+  };
+}
