@@ -1,11 +1,10 @@
-import {randomUUID} from 'node:crypto';
 import {DAY_MS, getDayId} from '@tidypin/domain';
 import sharp from 'sharp';
 import {firestore} from '../../functions/src/core/firebase';
 import {encodePhoto} from '../../functions/src/media/encodePhoto';
 import {claimMedia} from '../../functions/src/media/mediaRecords';
-import {storeMedia} from '../../functions/src/media/storeMedia';
 import {DEMO_ACCOUNTS, DEMO_COMPETITION_IDS} from './demoAccounts';
+import {seedMedia} from './seedMedia';
 
 const RULES =
   'Every point you earn between the start and the end counts. The best Cleaner and the best Locator win. Reports removed by a moderator do not count, and tied winners share the prize.';
@@ -67,8 +66,7 @@ function drawLogo(markup) {
 
 async function seedSponsor({id, logo, ...fields}, now) {
   const reference = firestore.doc(`sponsors/${id}`);
-  const logoUrl = await storeMedia({
-    key: `${randomUUID()}.jpg`,
+  const logoUrl = await seedMedia({
     variants: await encodePhoto(await drawLogo(logo)),
     uploaderId: DEMO_ACCOUNTS.admin.id,
     now,

@@ -1,6 +1,4 @@
-import {randomUUID} from 'node:crypto';
 import {encodePhoto} from '../../functions/src/media/encodePhoto';
-import {storeMedia} from '../../functions/src/media/storeMedia';
 import {handleMarkReportCleaned} from '../../functions/src/reports/markReportCleaned';
 import {handleRemoveReport} from '../../functions/src/reports/removeReport';
 import {handleSubmitReport} from '../../functions/src/reports/submitReport';
@@ -8,6 +6,7 @@ import {DEMO_ACCOUNTS, DEMO_REPORT_IDS} from './demoAccounts';
 import {drawPhoto} from './photos/drawPhoto';
 import {planNotableReports} from './planNotableReports';
 import {planReports} from './planReports';
+import {seedMedia} from './seedMedia';
 
 const variantsCache = new Map();
 
@@ -16,8 +15,7 @@ async function uploadPhoto(uploader, picture, now) {
   if (!variantsCache.has(cacheKey)) {
     variantsCache.set(cacheKey, drawPhoto(picture).then(encodePhoto));
   }
-  return storeMedia({
-    key: `${randomUUID()}.jpg`,
+  return seedMedia({
     variants: await variantsCache.get(cacheKey),
     uploaderId: uploader.id,
     now,

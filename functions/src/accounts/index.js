@@ -1,1 +1,2 @@
 export {createProfile} from './createProfile.js';
+export {syncDisplayName} from './syncDisplayName.js';

@@ -1,11 +1,14 @@
 /** Yields the documents of `query` in arrays of at most pageSize, so that memory stays bounded. */
-export async function* iteratePages(query, pageSize) {
-  let {docs} = await query.limit(pageSize).get();
-  while (docs.length > 0) {
-    yield docs;
+export async function* iteratePages(query, pageSize, transaction) {
+  let pageQuery = query.limit(pageSize);
+  while (true) {
+    const {docs} = await (transaction?.get(pageQuery) ?? pageQuery.get());
+    if (docs.length > 0) {
+      yield docs;
+    }
     if (docs.length < pageSize) {
       return;
     }
-    ({docs} = await query.startAfter(docs.at(-1)).limit(pageSize).get());
+    pageQuery = pageQuery.startAfter(docs.at(-1));
   }
 }

@@ -28,6 +28,18 @@ export function getVariantReference(key, size) {
   return firestore.doc(`media/${key}/variants/${size}`);
 }
 
+/** Adds an unused upload to `writer`, a transaction or a batch. */
+export function createMedia(writer, {key, variants, uploaderId, now}) {
+  writer.create(getMediaReference(key), {
+    uploaderId,
+    usedBy: null,
+    createdAt: now,
+  });
+  for (const size of MEDIA_SIZES) {
+    writer.set(getVariantReference(key, size), {bytes: variants[size]});
+  }
+}
+
 export function assertOwnUnusedMedia(snapshot, userId) {
   if (snapshot.get('uploaderId') !== userId) {
     throw createRefusal(
@@ -82,7 +94,6 @@ export function claimMedia(writer, urls, usedBy) {
   }
 }
 
-/** `writer` is a transaction or a batch. */
 export function deleteMediaByKey(writer, key) {
   writer.delete(getMediaReference(key));
   for (const size of MEDIA_SIZES) {

@@ -2,12 +2,7 @@ import {MAX_UPLOADS_PER_DAY} from '@tidypin/domain';
 import {checkDailyQuota} from '../core/dailyQuota.js';
 import {firestore} from '../core/firebase.js';
 import {createRefusal} from '../core/refusal.js';
-import {
-  getMediaReference,
-  getMediaUrl,
-  getVariantReference,
-  MEDIA_SIZES,
-} from './mediaRecords.js';
+import {createMedia, getMediaReference, getMediaUrl} from './mediaRecords.js';
 
 const UPLOAD_QUOTA = {
   name: 'uploads',
@@ -17,9 +12,15 @@ const UPLOAD_QUOTA = {
 
 /** Stores the result of encodePhoto and returns its URL. A replay keeps the first bytes. */
 export async function storeMedia({key, variants, uploaderId, now}) {
-  const reference = getMediaReference(key);
   await firestore.runTransaction(async transaction => {
-    const snapshot = await transaction.get(reference);
+    const [snapshot, uploader] = await transaction.getAll(
+      getMediaReference(key),
+      firestore.doc(`users/${uploaderId}`),
+    );
+    // An erasure that began while the photo was encoded would miss it.
+    if (!uploader.exists) {
+      throw createRefusal('profile-missing', `users/${uploaderId} was deleted`);
+    }
     if (snapshot.exists) {
       if (snapshot.get('uploaderId') !== uploaderId) {
         throw createRefusal('photo-key-taken', `media/${key} already exists`);
@@ -32,10 +33,7 @@ export async function storeMedia({key, variants, uploaderId, now}) {
       now,
     });
     consumeQuota();
-    transaction.create(reference, {uploaderId, usedBy: null, createdAt: now});
-    for (const size of MEDIA_SIZES) {
-      transaction.set(getVariantReference(key, size), {bytes: variants[size]});
-    }
+    createMedia(transaction, {key, variants, uploaderId, now});
   });
   return getMediaUrl(key);
 }

@@ -106,13 +106,8 @@ export function getContributionCounts(contribution, user) {
   ]);
 }
 
-/** Returns the fields other than numbers of a counter document; only ranking entries have any. */
-export function getIdentityFields(reference, usersById) {
-  if (reference.parent.id !== 'entries') {
-    return {};
-  }
-  const {displayName} = usersById.get(reference.id);
-  return {userId: reference.id, displayName};
+export function isRankingEntry(reference) {
+  return reference.parent.id === 'entries';
 }
 
 export function hasNonZeroCount(counts) {

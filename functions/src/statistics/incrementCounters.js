@@ -1,8 +1,8 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {firestore} from '../core/firebase.js';
-import {getIdentityFields, hasNonZeroCount} from './counts.js';
+import {hasNonZeroCount, isRankingEntry} from './counts.js';
 
-function createIncrements(counts) {
+export function createIncrements(counts) {
   return Object.fromEntries(
     Object.entries(counts).map(([key, value]) => [
       key,
@@ -11,6 +11,14 @@ function createIncrements(counts) {
         : createIncrements(value),
     ]),
   );
+}
+
+function getIdentityFields(reference, usersById) {
+  if (!isRankingEntry(reference)) {
+    return {};
+  }
+  const {displayName} = usersById.get(reference.id);
+  return {userId: reference.id, displayName};
 }
 
 /** Adds countsByPath to the counter documents without reading them, so writers do not contend. */

@@ -1,1 +1,1 @@
-export {};
+export {getPublicStats} from './getPublicStats.js';
