@@ -5,7 +5,7 @@ import {
 import {removeReport, updateReport} from '../services/firebase/reportCommands';
 import {api, CURSOR_PAGING} from './api';
 
-const contributionsApi = api.injectEndpoints({
+export const contributionsApi = api.injectEndpoints({
   endpoints: build => ({
     getContribution: build.query({
       query:

@@ -1,6 +1,7 @@
 import {AppError} from '../../utils/errors';
 import {commitItemChanges} from './commitItemChanges';
 import {setEditedReportId} from './queueActivitySlice';
+import {getStoredReportFields} from './queueItem';
 import {selectLatestItem, selectQueueItem} from './queueSelectors';
 
 const FIXED_REPORT_FIELDS = ['photoFileNames', 'categoryIds', 'lat', 'lon'];
@@ -15,29 +16,6 @@ function assertFixedFieldsEqual(item, report) {
       `${changedFields.join(', ')} of report ${item.reportId} cannot change after a submission attempt`,
     );
   }
-}
-
-/** The fields of a new item for a report that the server has already stored. */
-function getStoredReportFields(report, completedItem) {
-  const {categoryIds, comment, lat, lon, capturedAt, photoUrl, photoFileNames} =
-    {...completedItem?.report, ...report};
-  return {
-    report: {
-      photoFileNames: [],
-      photoUrl:
-        report.photoUrls?.[0] ??
-        photoUrl ??
-        completedItem?.urlsByFileName[photoFileNames[0]] ??
-        null,
-      categoryIds,
-      comment,
-      lat,
-      lon,
-      capturedAt,
-    },
-    submissionStatus: 'accepted',
-    submissionResult: completedItem?.submissionResult ?? null,
-  };
 }
 
 /** Sets the two fields that stay editable after a submission attempt. The item may have completed meanwhile. */

@@ -9,7 +9,7 @@ export {
 export {deleteOrphanedPhotos, discardPhoto, importPhoto} from './photoThunks';
 export {
   queueActivitySlice,
-  selectCompletedItems,
+  selectRemovedReportIds,
   setEditedReportId,
 } from './queueActivitySlice';
 export {
@@ -21,4 +21,9 @@ export {
   selectReportDelivery,
 } from './queueSelectors';
 export {queueSlice} from './queueSlice';
+export {
+  selectLatestItems,
+  selectLocalReportChanges,
+  toLocalReport,
+} from './selectLocalReportChanges';
 export {startQueueRunner} from './startQueueRunner';

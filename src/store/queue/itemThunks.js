@@ -2,7 +2,11 @@ import {flushStorage} from '../persistence';
 import {commitItemChanges} from './commitItemChanges';
 import {getPendingStages} from './getPendingStages';
 import {deleteUnusedPhotos} from './photoThunks';
-import {getPhotoFileNames, INITIAL_RETRY_STATE} from './queueItem';
+import {
+  getPhotoFileNames,
+  getStoredReportFields,
+  INITIAL_RETRY_STATE,
+} from './queueItem';
 import {selectLatestItem, selectQueueItem} from './queueSelectors';
 import {addItem, removeItems, selectAllItems, updateItem} from './queueSlice';
 
@@ -44,11 +48,9 @@ export function deleteQueuedReport(reportId) {
     if (item?.submissionStatus === 'unsent') {
       await dispatch(commitRemoval(item));
     } else if (item) {
-      const {report, submissionStatus} = item;
       await dispatch(
         commitItemChanges(reportId, {
-          report,
-          submissionStatus,
+          ...(item.completedAt && getStoredReportFields(item.report, item)),
           isDeleted: true,
         }),
       );

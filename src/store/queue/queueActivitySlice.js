@@ -1,4 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {contributionsApi} from '../contributionsApi';
 import {endSession} from '../sessionSlice';
 
 const MAX_COMPLETED_ITEM_COUNT = 100;
@@ -11,6 +12,8 @@ const initialState = {
   editedReportId: null,
   // Items that have left the queue, newest first.
   completedItems: [],
+  // Sent reports that the user deleted, which does not go through the queue.
+  removedReportIds: [],
 };
 
 function removeFirstOccurrence(values, value) {
@@ -47,10 +50,19 @@ export const queueActivitySlice = createSlice({
       ].slice(0, MAX_COMPLETED_ITEM_COUNT);
     },
   },
-  extraReducers: builder => builder.addCase(endSession, () => initialState),
+  extraReducers: builder =>
+    builder
+      .addCase(endSession, () => initialState)
+      .addMatcher(
+        contributionsApi.endpoints.removeReport.matchFulfilled,
+        (state, {meta}) => {
+          state.removedReportIds.push(meta.arg.originalArgs);
+        },
+      ),
   selectors: {
     selectActiveItemIds: state => state.activeItemIds,
     selectCompletedItems: state => state.completedItems,
+    selectRemovedReportIds: state => state.removedReportIds,
     selectIsItemLocked: (state, item) =>
       state.lockedItemIds.includes(item.id) ||
       state.editedReportId === item.reportId,
@@ -65,5 +77,9 @@ export const {
   setEditedReportId,
   addCompletedItem,
 } = queueActivitySlice.actions;
-export const {selectActiveItemIds, selectCompletedItems, selectIsItemLocked} =
-  queueActivitySlice.selectors;
+export const {
+  selectActiveItemIds,
+  selectCompletedItems,
+  selectRemovedReportIds,
+  selectIsItemLocked,
+} = queueActivitySlice.selectors;

@@ -16,7 +16,7 @@ export function createQueueItem(userId, reportId) {
     id: getItemId(userId, reportId),
     userId,
     reportId,
-    // {photoFileNames, categoryIds, comment, lat, lon, capturedAt}, and photoUrl for a stored report.
+    // {photoFileNames, categoryIds, comment, lat, lon, capturedAt}, and photoUrls once accepted.
     report: null,
     isNameHidden: false,
     // 'unsent', then 'attempted' (the server may have stored the report), then 'accepted'.
@@ -36,4 +36,30 @@ export function createQueueItem(userId, reportId) {
 
 export function getPhotoFileNames({report, cleanup}) {
   return [...report.photoFileNames, cleanup?.photoFileName].filter(Boolean);
+}
+
+/** False for an item that was queued for an already stored report, such as another user's. */
+export function isOwnSubmission(item) {
+  return item.submissionStatus !== 'accepted' || item.submissionResult !== null;
+}
+
+/** The fields of a new item for a stored report. completedItem is its earlier item, if there was one. */
+export function getStoredReportFields(report, completedItem) {
+  const {photoUrls, categoryIds, comment, lat, lon, capturedAt} = {
+    ...completedItem?.report,
+    ...report,
+  };
+  return {
+    report: {
+      photoFileNames: [],
+      photoUrls,
+      categoryIds,
+      comment,
+      lat,
+      lon,
+      capturedAt,
+    },
+    submissionStatus: 'accepted',
+    submissionResult: completedItem?.submissionResult ?? null,
+  };
 }

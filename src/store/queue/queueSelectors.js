@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {selectUserId} from '../sessionSlice';
 import {selectActiveItemIds, selectCompletedItems} from './queueActivitySlice';
-import {getItemId} from './queueItem';
+import {getItemId, isOwnSubmission} from './queueItem';
 import {selectAllItems, selectItemById} from './queueSlice';
 
 /** The signed-in user's items, oldest first. */
@@ -43,7 +43,11 @@ function createDelivery(item, status, result) {
     return undefined;
   }
   return result
-    ? {status: 'accepted', error: null, ...result}
+    ? {
+        status: 'accepted',
+        awardedPoints: result.awardedPoints,
+        error: result.error ?? null,
+      }
     : {status, awardedPoints: 0, error: item.error};
 }
 
@@ -51,7 +55,7 @@ function createDelivery(item, status, result) {
 export const selectReportDelivery = createSelector(
   [selectLatestItem, selectQueueStatus],
   (item, status) =>
-    item && (item.submissionStatus !== 'accepted' || item.submissionResult)
+    item && isOwnSubmission(item)
       ? createDelivery(item, status, item.submissionResult)
       : undefined,
 );

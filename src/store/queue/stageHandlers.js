@@ -23,23 +23,25 @@ async function sendUpload({item, stage: {fileName}, sendRequest}) {
   return {urlsByFileName: {...item.urlsByFileName, [fileName]: url}};
 }
 
-async function sendSubmission({item, sendRequest, dispatch}) {
+async function sendSubmission({item, getItem, sendRequest, dispatch}) {
   // Stored first: after a restart, an edit or a deletion must still reach the server.
   dispatch(updateItem({id: item.id, changes: {submissionStatus: 'attempted'}}));
   await dispatch(flushStorage('queue'));
 
   const {photoFileNames, ...fields} = item.report;
+  const photoUrls = photoFileNames.map(name => item.urlsByFileName[name]);
   const {awardedPoints} = await sendRequest(({firebase}) =>
     submitReport(firebase, {
       ...fields,
       clientId: item.reportId,
-      photoUrls: photoFileNames.map(fileName => item.urlsByFileName[fileName]),
+      photoUrls,
       isNameHidden: item.isNameHidden,
     }),
   );
   return {
     submissionStatus: 'accepted',
-    submissionResult: {awardedPoints},
+    submissionResult: {awardedPoints, acceptedAt: Date.now()},
+    report: {...getItem()?.report, photoUrls},
     error: null,
   };
 }
