@@ -172,7 +172,8 @@ service cloud.firestore {
     }
 
     match /organisations/{orgId} {
-      allow get: if isMember(orgId);
+      // The app listens as soon as the user document has the orgId, before the ID token has it.
+      allow get: if isSignedIn() && getCaller().orgId == orgId;
       allow read: if isAdmin();
 
       match /binImports/{importId} {
