@@ -1,3 +1,5 @@
+import {selectQueueItemCount} from '../store/queue';
+
 /** The side menu's entries by route name. selectBadgeCount is a store selector. */
 export const MENU_ITEMS = {
   AroundMe: {
@@ -9,6 +11,9 @@ export const MENU_ITEMS = {
     section: 'citizen',
     icon: 'format-list-checks',
     labelKey: 'common.menu.contributions',
+    selectBadgeCount: selectQueueItemCount,
+    badgeLabelKey: 'common.menu.pendingTotal',
+    badgeIcon: 'cloud-upload-outline',
   },
   Dashboard: {
     section: 'citizen',

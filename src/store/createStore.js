@@ -5,6 +5,7 @@ import {deviceSlice} from './deviceSlice';
 import {offlineCacheSlice} from './offlineCacheSlice';
 import {createPersistence} from './persistence';
 import {preferencesSlice} from './preferencesSlice';
+import {queueActivitySlice, queueSlice} from './queue';
 import {sessionSlice} from './sessionSlice';
 
 export function createStore(services) {
@@ -19,6 +20,8 @@ export function createStore(services) {
       device: deviceSlice.reducer,
       offlineCache: persistSlice(offlineCacheSlice),
       preferences: persistSlice(preferencesSlice),
+      queue: persistSlice(queueSlice),
+      queueActivity: queueActivitySlice.reducer,
       session: persistSlice(sessionSlice),
     },
     middleware: getDefaultMiddleware =>
@@ -27,7 +30,7 @@ export function createStore(services) {
         // Both checks walk the whole state on every action, which stalls a debug build.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(api.middleware),
   });
 
   return {store, persistor: startPersistor(store)};
