@@ -1,5 +1,6 @@
 import {firestore} from '../core/firebase.js';
 import {syncClaims} from '../core/userAccess.js';
+import {queryInvitations} from './invitations.js';
 import {queryMembers, writeMembership} from './membership.js';
 
 /** Its bins still stand in the street and stay on the map, but nobody is left to close an incident. */
@@ -44,9 +45,7 @@ async function transferOrganisation(transaction, organisation, now) {
 export async function detachMember({userId, now}) {
   const hasProfile = await firestore.runTransaction(async transaction => {
     const user = await transaction.get(firestore.doc(`users/${userId}`));
-    const invitations = await transaction.get(
-      firestore.collection('invitations').where('creatorId', '==', userId),
-    );
+    const invitations = await transaction.get(queryInvitations(userId));
     const organisations = await transaction.get(
       firestore.collection('organisations').where('applicantId', '==', userId),
     );
