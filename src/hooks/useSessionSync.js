@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 import {subscribeToAccount} from '../services/firebase/accounts';
 import {subscribeToCategories} from '../services/firebase/categories';
@@ -15,9 +15,8 @@ import {
   setProfile,
   startSession,
 } from '../store/sessionSlice';
+import {subscribeWithRetry} from '../utils/subscribeWithRetry';
 import {useServices} from './useServices';
-
-const RESUBSCRIBE_DELAY_MS = 10_000;
 
 /** The stored session stands until Firebase Auth answers, which can take a minute offline. */
 function useAccountSync() {
@@ -42,7 +41,6 @@ function useAccountSync() {
 function useProfileSync(userId) {
   const {firebase} = useServices();
   const store = useStore();
-  const [attemptId, setAttemptId] = useState(0);
 
   useEffect(() => {
     if (!userId) {
@@ -59,29 +57,19 @@ function useProfileSync(userId) {
       store.dispatch(setProfile(profile));
     }
 
-    // Firestore ends a listener after an error.
-    let resubscribeTimer;
-    function onError() {
-      resubscribeTimer ??= setTimeout(
-        () => setAttemptId(attemptId + 1),
-        RESUBSCRIBE_DELAY_MS,
-      );
-    }
-
-    const unsubscribeFromProfile = subscribeToProfile(firebase, userId, {
-      onData: storeProfile,
-      onError,
-    });
-    const unsubscribeFromCategories = subscribeToCategories(firebase, {
-      onData: categories => store.dispatch(setCategories(categories)),
-      onError,
-    });
+    const unsubscribeFromProfile = subscribeWithRetry(
+      observer => subscribeToProfile(firebase, userId, observer),
+      {onData: storeProfile},
+    );
+    const unsubscribeFromCategories = subscribeWithRetry(
+      observer => subscribeToCategories(firebase, observer),
+      {onData: categories => store.dispatch(setCategories(categories))},
+    );
     return () => {
-      clearTimeout(resubscribeTimer);
       unsubscribeFromProfile();
       unsubscribeFromCategories();
     };
-  }, [firebase, store, userId, attemptId]);
+  }, [firebase, store, userId]);
 }
 
 /** A role or membership change reaches the ID token without a new sign-in. */

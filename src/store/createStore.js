@@ -2,6 +2,7 @@ import {configureStore} from '@reduxjs/toolkit';
 import {api} from './api';
 import {categoriesSlice} from './categoriesSlice';
 import {deviceSlice} from './deviceSlice';
+import {draftsSlice} from './draftsSlice';
 import {offlineCacheSlice} from './offlineCacheSlice';
 import {createPersistence} from './persistence';
 import {preferencesSlice} from './preferencesSlice';
@@ -18,6 +19,7 @@ export function createStore(services) {
       api: api.reducer,
       categories: persistSlice(categoriesSlice),
       device: deviceSlice.reducer,
+      drafts: persistSlice(draftsSlice),
       offlineCache: persistSlice(offlineCacheSlice),
       preferences: persistSlice(preferencesSlice),
       queue: persistSlice(queueSlice),

@@ -1,0 +1,39 @@
+import {StyleSheet} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Icon} from '../../components/Icon';
+import {Touchable} from '../../components/Touchable';
+import {colors, radii, spacing} from '../../theme';
+
+export function PhotoSourceTile({icon, label, isDisabled, onPress, style}) {
+  return (
+    <Touchable
+      label={label}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      style={[styles.tile, style]}>
+      <Icon name={icon} color={isDisabled ? colors.outline : colors.primary} />
+      <AppText
+        variant="label"
+        isCentered
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    padding: spacing.xs,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
+  label: {flexShrink: 1},
+});
