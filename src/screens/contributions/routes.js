@@ -1,1 +1,5 @@
-export const contributionsRoutes = [];
+import {ContributionsScreen} from './ContributionsScreen';
+
+export const contributionsRoutes = [
+  {name: 'Contributions', component: ContributionsScreen},
+];

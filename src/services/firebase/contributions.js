@@ -1,10 +1,12 @@
 import {collection, doc, query, where} from 'firebase/firestore';
 import {fetchDocument} from './documents';
 import {fetchPage} from './pages';
+import {fetchReport} from './reports';
 
 export const CONTRIBUTIONS_PAGE_SIZE = 20;
 
-const NEWEST_FIRST = [['activityAt', 'desc']];
+// Bounds the reads of a page whose segment consists of contributions that an earlier one listed.
+const MAX_SKIPPED_COUNT = 60;
 
 export function fetchContribution({firestore}, userId, reportId) {
   return fetchDocument(
@@ -13,36 +15,30 @@ export function fetchContribution({firestore}, userId, reportId) {
 }
 
 /**
- * A sort order is a sequence of segments, each a set of equality filters, read newest first.
- * No document stores a category's rank, so reordering the categories needs no migration.
+ * A sort order is a sequence of segments, each read newest first. No document stores a category's
+ * rank, so the order follows `categoryIds` as soon as an admin changes it.
  */
 function getSegments({status, sortKey, categoryIds}) {
-  const filters = status ? {status} : {};
+  const statusFilters = status ? [where('status', '==', status)] : [];
   if (sortKey === 'category') {
-    return categoryIds.map(id => ({...filters, primaryCategoryId: id}));
+    return categoryIds.map((id, index) => ({
+      filters: [...statusFilters, where('categoryIds', 'array-contains', id)],
+      excludedCategoryIds: categoryIds.slice(0, index),
+    }));
   }
   if (sortKey === 'status' && !status) {
-    return [{status: 'uncleaned'}, {status: 'cleaned'}];
+    return ['uncleaned', 'cleaned'].map(value => ({
+      filters: [where('status', '==', value)],
+    }));
   }
-  return [filters];
+  return [{filters: statusFilters}];
 }
 
-function createSegmentQuery(firestore, filters) {
-  return query(
-    collection(firestore, 'contributions'),
-    ...Object.entries(filters).map(([field, value]) =>
-      where(field, '==', value),
-    ),
-  );
-}
-
-async function attachReports(firestore, contributions) {
+async function attachReports(firebase, contributions) {
   const items = await Promise.all(
     contributions.map(async contribution => ({
       ...contribution,
-      report: await fetchDocument(
-        doc(firestore, 'reports', contribution.reportId),
-      ),
+      report: await fetchReport(firebase, contribution.reportId),
     })),
   );
   // A report can be removed between the two reads.
@@ -55,28 +51,37 @@ async function attachReports(firestore, contributions) {
  * where categoryIds lists every category in sort order.
  */
 export async function fetchContributionsPage(
-  {firestore},
+  firebase,
   userId,
   selection,
   pageCursor,
 ) {
+  const userQuery = query(
+    collection(firebase.firestore, 'contributions'),
+    where('userId', '==', userId),
+  );
   const segments = getSegments(selection);
   const contributions = [];
   let {segmentIndex, cursor} = pageCursor ?? {segmentIndex: 0, cursor: null};
+  let skippedCount = 0;
 
   while (
     segmentIndex < segments.length &&
-    contributions.length < CONTRIBUTIONS_PAGE_SIZE
+    contributions.length < CONTRIBUTIONS_PAGE_SIZE &&
+    skippedCount < MAX_SKIPPED_COUNT
   ) {
-    const page = await fetchPage(
-      createSegmentQuery(firestore, {userId, ...segments[segmentIndex]}),
-      {
-        ordering: NEWEST_FIRST,
-        cursor,
-        pageSize: CONTRIBUTIONS_PAGE_SIZE - contributions.length,
-      },
+    const {filters, excludedCategoryIds = []} = segments[segmentIndex];
+    const page = await fetchPage(query(userQuery, ...filters), {
+      ordering: [['activityAt', 'desc']],
+      cursor,
+      // Adding skippedCount passes a long run of skipped documents in a few requests.
+      pageSize: CONTRIBUTIONS_PAGE_SIZE - contributions.length + skippedCount,
+    });
+    const matches = page.items.filter(
+      item => !item.categoryIds.some(id => excludedCategoryIds.includes(id)),
     );
-    contributions.push(...page.items);
+    contributions.push(...matches);
+    skippedCount += page.items.length - matches.length;
     cursor = page.nextCursor;
     if (!cursor) {
       segmentIndex += 1;
@@ -84,7 +89,7 @@ export async function fetchContributionsPage(
   }
 
   return {
-    items: await attachReports(firestore, contributions),
+    items: await attachReports(firebase, contributions),
     nextCursor: segmentIndex < segments.length ? {segmentIndex, cursor} : null,
   };
 }

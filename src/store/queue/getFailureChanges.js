@@ -8,6 +8,10 @@ const QUOTA_REASONS = ['daily-limit-reached', 'upload-limit-reached'];
 // Without it, a phone whose clock is ahead would ask before the server's midnight and lose a day.
 export const MAX_RETRY_DELAY_MS = 180 * MINUTE_MS;
 
+export function isQuotaError(error) {
+  return QUOTA_REASONS.includes(error.reason);
+}
+
 function getBackoffChanges(item, error, now) {
   const delayMs = BACKOFF_DELAYS_MS[item.attemptCount];
   const attemptCount = item.attemptCount + 1;
@@ -18,7 +22,7 @@ function getBackoffChanges(item, error, now) {
 
 /** Returns the changes to `item` after a stage failed with the classified `error` at `now` (epoch ms). */
 export function getFailureChanges(item, error, now) {
-  if (QUOTA_REASONS.includes(error.reason)) {
+  if (isQuotaError(error)) {
     const untilNextDayMs = DAY_MS - (now % DAY_MS);
     return {
       error,

@@ -1,4 +1,5 @@
 export {editQueuedReport, enqueueCleanup, enqueueReport} from './enqueueThunks';
+export {isQuotaError} from './getFailureChanges';
 export {getUploadProgress} from './getPendingStages';
 export {
   deleteQueuedCleanup,
@@ -12,6 +13,7 @@ export {
   selectRemovedReportIds,
   setEditedReportId,
 } from './queueActivitySlice';
+export {isOwnSubmission} from './queueItem';
 export {
   selectCleanupDelivery,
   selectQueueItem,
