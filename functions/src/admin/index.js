@@ -1,1 +1,16 @@
-export {};
+export {reorderCategories} from './categories/reorderCategories.js';
+export {saveCategory} from './categories/saveCategory.js';
+export {setCategoryArchived} from './categories/setCategoryArchived.js';
+export {deleteCompetition} from './competitions/deleteCompetition.js';
+export {deleteSponsor} from './competitions/deleteSponsor.js';
+export {saveCompetition} from './competitions/saveCompetition.js';
+export {saveSponsor} from './competitions/saveSponsor.js';
+export {dismissFlags} from './moderation/dismissFlags.js';
+export {moderateTarget} from './moderation/moderateTarget.js';
+export {correctTerritory} from './organisations/correctTerritory.js';
+export {reviewOrganisation} from './organisations/reviewOrganisation.js';
+export {getUserDetails} from './users/getUserDetails.js';
+export {reinstateUser} from './users/reinstateUser.js';
+export {searchUsers} from './users/searchUsers.js';
+export {setAdminRole} from './users/setAdminRole.js';
+export {suspendUser} from './users/suspendUser.js';

@@ -1,16 +1,9 @@
 import {firestore} from '../core/firebase.js';
+import {readExistingDocument} from '../core/readExistingDocument.js';
 import {createFieldRefusal, createRefusal} from '../core/refusal.js';
 import {assertPublished} from '../reports/reportAssertions.js';
 import {readReportState} from '../reports/reportState.js';
 import {getTargetPath} from './getTargetPath.js';
-
-async function readTarget(transaction, target) {
-  const snapshot = await transaction.get(firestore.doc(getTargetPath(target)));
-  if (!snapshot.exists) {
-    throw createRefusal('not-found', `${snapshot.ref.path} does not exist`);
-  }
-  return snapshot.data();
-}
 
 async function readReportFields(transaction, {targetId, reason}) {
   const {report, contributions} = await readReportState(transaction, targetId);
@@ -36,7 +29,11 @@ async function readMessageFields(transaction, target, callerId) {
       `The caller is not a member of ${conversation.ref.path}`,
     );
   }
-  const {senderId, text} = await readTarget(transaction, target);
+  const message = await readExistingDocument(
+    transaction,
+    getTargetPath(target),
+  );
+  const {senderId, text} = message.data();
   if (senderId === callerId) {
     throw createFieldRefusal('targetId', 'the caller sent this message');
   }
@@ -51,7 +48,7 @@ async function readUserFields(transaction, target, callerId) {
       'expected a user other than the caller',
     );
   }
-  await readTarget(transaction, target);
+  await readExistingDocument(transaction, getTargetPath(target));
   return {targetUserId: target.targetId};
 }
 

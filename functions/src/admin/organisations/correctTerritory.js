@@ -1,0 +1,39 @@
+import {z} from 'zod';
+import {firestore} from '../../core/firebase.js';
+import {readExistingDocument} from '../../core/readExistingDocument.js';
+import {documentIdSchema} from '../../core/schemas.js';
+import {
+  getTerritoryFields,
+  territorySchema,
+} from '../../organisations/territory.js';
+import {defineAdminCallable} from '../defineAdminCallable.js';
+
+const schema = z.strictObject({
+  orgId: documentIdSchema,
+  territoryBBox: territorySchema,
+});
+
+async function handleCorrectTerritory({input, logAction}) {
+  const {orgId, territoryBBox} = input;
+  await firestore.runTransaction(async transaction => {
+    const organisation = await readExistingDocument(
+      transaction,
+      `organisations/${orgId}`,
+    );
+    transaction.update(organisation.ref, getTerritoryFields(territoryBBox));
+    logAction(transaction, {
+      action: 'territoryCorrected',
+      targetId: orgId,
+      details: {
+        name: organisation.get('name'),
+        previousBBox: organisation.get('territoryBBox'),
+        territoryBBox,
+      },
+    });
+  });
+}
+
+export const correctTerritory = defineAdminCallable({
+  schema,
+  handler: handleCorrectTerritory,
+});
