@@ -2,6 +2,7 @@ import {seedCategories} from '../../functions/src/categories/seedCategories';
 import {firestore} from '../../functions/src/core/firebase';
 import {runWithoutTriggers} from '../emulators/runWithoutTriggers';
 import {seedAccounts} from './seedAccounts';
+import {seedChat} from './seedChat';
 import {seedCompetitions} from './seedCompetitions';
 import {seedReports} from './seedReports';
 
@@ -10,6 +11,7 @@ const SEED_STEPS = [
   seedAccounts,
   seedCompetitions,
   seedReports,
+  seedChat,
 ];
 
 /**
