@@ -10,7 +10,6 @@ import {
   DEFAULT_SELECTION,
   useContributionEntries,
 } from './useContributionEntries';
-import {useOpenEditForm} from './useOpenEditForm';
 
 const SORT_KEYS = ['date', 'category', 'status'];
 
@@ -20,7 +19,6 @@ export function ContributionsScreen() {
   const [isSortSheetVisible, setIsSortSheetVisible] = useState(false);
   const [openEntryId, setOpenEntryId] = useState(null);
   const query = useContributionEntries(selection);
-  const openEditForm = useOpenEditForm();
   const openEntry = query.data?.find(entry => entry.id === openEntryId);
 
   return (
@@ -62,7 +60,7 @@ export function ContributionsScreen() {
       {openEntry && (
         <EntrySheet
           entry={openEntry}
-          onEdit={openEditForm}
+
           onDismiss={() => setOpenEntryId(null)}
         />
       )}

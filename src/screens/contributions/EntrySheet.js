@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
@@ -13,8 +14,9 @@ import {CommentSheet} from './CommentSheet';
 import {getEntryCapabilities, useEntryCommands} from './useEntryCommands';
 
 /** The options of one entry. It stays open until the chosen command succeeds, and shows its error. */
-export function EntrySheet({entry, onEdit, onDismiss}) {
+export function EntrySheet({entry, onDismiss}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
   const commands = useEntryCommands(entry);
@@ -46,8 +48,11 @@ export function EntrySheet({entry, onEdit, onDismiss}) {
 
   function startEdit() {
     if (canEditAllFields) {
+      const {reportId, report, isNameHidden} = entry.queueItem;
       onDismiss();
-      onEdit(entry.queueItem);
+      navigation.navigate('EditQueuedReport', {
+        queuedReport: {...report, clientId: reportId, isNameHidden},
+      });
     } else {
       setIsEditingComment(true);
     }
