@@ -1,6 +1,5 @@
 import {AppError} from '../../utils/errors';
 import {commitItemChanges} from './commitItemChanges';
-import {setEditedReportId} from './queueActivitySlice';
 import {getStoredReportFields} from './queueItem';
 import {selectLatestItem, selectQueueItem} from './queueSelectors';
 
@@ -57,7 +56,6 @@ export function enqueueReport({
         editQueuedReport({reportId: clientId, comment, isNameHidden}),
       );
     }
-    dispatch(setEditedReportId(null));
   };
 }
 

@@ -12,8 +12,8 @@ import {
 import {selectItemById, updateItem} from './queueSlice';
 import {STAGE_HANDLERS} from './stageHandlers';
 
-export const UPLOAD_TIMEOUT_MS = 90_000;
-export const CALL_TIMEOUT_MS = 30_000;
+const UPLOAD_TIMEOUT_MS = 90_000;
+const CALL_TIMEOUT_MS = 30_000;
 
 const USER_FIELDS = ['report', 'update', 'cleanup', 'isDeleted'];
 

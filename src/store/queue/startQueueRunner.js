@@ -19,6 +19,19 @@ const TRIGGER_SELECTORS = [
   state => state.queueActivity,
 ];
 
+function selectIdleItems(state) {
+  const activeItemIds = selectActiveItemIds(state);
+  return selectQueueItems(state).filter(
+    item => !item.isFailed && !activeItemIds.includes(item.id) && !selectIsItemLocked(state, item),
+  );
+}
+
+function getDelayMs(item, now) {
+  const delayMs = Math.max(0, item.nextAttemptAt - now);
+  // A longer delay means that the phone's clock was set back.
+  return delayMs > MAX_RETRY_DELAY_MS ? 0 : delayMs;
+}
+
 /**
  * Sends the queue of userId whenever an item is due, and returns the function that stops it.
  * onConflict(stageType) reports a stage that was dropped because the report is already cleaned.
@@ -26,6 +39,7 @@ const TRIGGER_SELECTORS = [
 export function startQueueRunner({store, services, userId, onConflict}) {
   let connection = null;
   let triggerValues = [];
+  let isStartingItems = false;
   let retryTimer;
 
   function closeConnection() {
@@ -33,7 +47,27 @@ export function startQueueRunner({store, services, userId, onConflict}) {
     connection = null;
   }
 
-  function startNextItem() {
+  function startDueItems(state) {
+    const idleItems = selectIdleItems(state);
+    const now = Date.now();
+    const delays = idleItems.map(item => getDelayMs(item, now));
+    const freeSlotCount = MAX_ACTIVE_ITEM_COUNT - selectActiveItemIds(state).length;
+    const dueItems = idleItems.filter((_, index) => delays[index] === 0);
+
+    connection ??= createConnection(services, userId);
+    isStartingItems = true;
+    for (const item of dueItems.slice(0, freeSlotCount)) {
+      store.dispatch(processItem(item.id, {connection, onConflict}));
+    }
+    isStartingItems = false;
+
+    const positiveDelays = delays.filter(delayMs => delayMs > 0);
+    if (positiveDelays.length > 0) {
+      retryTimer = setTimeout(runQueue, Math.min(...positiveDelays));
+    }
+  }
+
+  function runQueue() {
     const state = store.getState();
     clearTimeout(retryTimer);
     // At a cold start the stored session precedes Firebase Auth's answer.
@@ -41,44 +75,24 @@ export function startQueueRunner({store, services, userId, onConflict}) {
       selectIsOnline(state) &&
       selectUserId(state) === userId &&
       isSignedInAs(services.firebase, userId);
-    if (!canSend) {
-      closeConnection();
-      return;
-    }
-    connection ??= createConnection(services, userId);
-
-    const activeItemIds = selectActiveItemIds(state);
-    const [item] = selectQueueItems(state)
-      .filter(
-        each =>
-          !each.isFailed &&
-          !activeItemIds.includes(each.id) &&
-          !selectIsItemLocked(state, each),
-      )
-      .sort((first, second) => first.nextAttemptAt - second.nextAttemptAt);
-    if (!item || activeItemIds.length >= MAX_ACTIVE_ITEM_COUNT) {
-      return;
-    }
-    const delayMs = item.nextAttemptAt - Date.now();
-    // A longer delay means that the phone's clock was set back.
-    if (delayMs > 0 && delayMs <= MAX_RETRY_DELAY_MS) {
-      retryTimer = setTimeout(startNextItem, delayMs);
+    if (canSend) {
+      startDueItems(state);
     } else {
-      // This changes queueActivity, which triggers the start of the following item.
-      store.dispatch(processItem(item.id, {connection, onConflict}));
+      closeConnection();
     }
   }
 
   const unsubscribeFromStore = store.subscribe(() => {
     const previousValues = triggerValues;
     triggerValues = TRIGGER_SELECTORS.map(select => select(store.getState()));
-    if (triggerValues.some((value, index) => value !== previousValues[index])) {
-      startNextItem();
+    const hasChanged = triggerValues.some((value, index) => value !== previousValues[index]);
+if (hasChanged && !isStartingItems) {
+      runQueue();
     }
   });
   const unsubscribeFromAccount = subscribeToAccount(
     services.firebase,
-    startNextItem,
+    runQueue,
   );
 
   return function stopQueueRunner() {
