@@ -4,3 +4,8 @@ export const NOTIFICATION_TYPES = [
   'territoryReport',
   'moderation',
 ];
+
+/** A newer notification for the same target replaces the older, in Firestore and on the phone. */
+export function getNotificationId({type, targetId}) {
+  return `${type}_${targetId}`;
+}

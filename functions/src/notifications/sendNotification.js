@@ -1,7 +1,8 @@
+import {DAY_MS, getNotificationId} from '@tidypin/domain';
 import {FieldValue} from 'firebase-admin/firestore';
 import {firestore} from '../core/firebase.js';
 
-const LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
+const LIFETIME_MS = 30 * DAY_MS;
 // A trigger can repeat after later events for the same target.
 const RETAINED_EVENT_COUNT = 50;
 
@@ -21,7 +22,7 @@ export async function sendNotification({
   const userReference = firestore.doc(`users/${userId}`);
   const reference = userReference
     .collection('notifications')
-    .doc(`${type}_${targetId}`);
+    .doc(getNotificationId({type, targetId}));
 
   await firestore.runTransaction(async transaction => {
     const [notification, user, actor] = await transaction.getAll(

@@ -1,12 +1,9 @@
-import {collection, limit, orderBy, query} from 'firebase/firestore';
 import {subscribeWithRetry} from '../../utils/subscribeWithRetry';
 import {subscribeToAccount} from './accounts';
-import {subscribeToDocuments} from './documents';
+import {subscribeToNotifications} from './notifications';
 
 // This channel addresses an account, not a phone, so every phone has the same token.
 const PUSH_TOKEN = 'firestore';
-// It also bounds the number of alerts after a reconnection.
-const LISTENER_LIMIT = 10;
 
 /** Returns a function that reduces each snapshot, newest first, to what was sent since the first one. */
 function createNewNotificationFilter() {
@@ -25,13 +22,8 @@ function createNewNotificationFilter() {
   };
 }
 
-function subscribeToPushMessages({firestore}, userId, listener) {
+function subscribeToPushMessages(firebase, userId, listener) {
   const filterNewNotifications = createNewNotificationFilter();
-  const latestQuery = query(
-    collection(firestore, 'users', userId, 'notifications'),
-    orderBy('createdAt', 'desc'),
-    limit(LISTENER_LIMIT),
-  );
 
   function onData(notifications) {
     filterNewNotifications(notifications)
@@ -43,7 +35,7 @@ function subscribeToPushMessages({firestore}, userId, listener) {
   }
 
   return subscribeWithRetry(
-    observer => subscribeToDocuments(latestQuery, observer),
+    observer => subscribeToNotifications(firebase, {userId}, observer),
     {onData},
   );
 }
