@@ -210,6 +210,79 @@ service cloud.firestore {
         && isValidPositionUpdate();
     }
 
+    // Chat
+
+    // The id is the two member ids, sorted and joined by an underscore, so a member can listen to a
+    // conversation that does not exist yet.
+    match /conversations/{conversationId} {
+      function isConversationMember() {
+        return isSignedIn() && request.auth.uid in conversationId.split('_');
+      }
+
+      function acceptsMessages(recipientId) {
+        return exists(getUserPath(recipientId))
+          && !exists(/databases/$(database)/documents/users/$(recipientId)/blocks/$(request.auth.uid));
+      }
+
+      // Every field follows from the one message that the same batch creates.
+      function isSendingMessage(previousUnread) {
+        let memberIds = conversationId.split('_');
+        let senderId = request.auth.uid;
+        let recipientId = memberIds[0] == senderId ? memberIds[1] : memberIds[0];
+        let messageId = request.resource.data.lastMessage.id;
+        let messagePath = /databases/$(database)/documents/conversations/$(conversationId)/messages/$(messageId);
+        return memberIds.size() == 2
+          && memberIds[0] < memberIds[1]
+          && acceptsMessages(recipientId)
+          && !exists(messagePath)
+          && request.resource.data == {
+            'memberIds': memberIds,
+            'lastMessageAt': request.time,
+            'lastMessage': {'id': messageId, 'senderId': senderId, 'text': getAfter(messagePath).data.text},
+            'unread': {
+              senderId: previousUnread.get(senderId, 0),
+              recipientId: previousUnread.get(recipientId, 0) + 1
+            }
+          };
+      }
+
+      function isClearingOwnUnreadCount() {
+        return changesOnly(['unread'])
+          && request.resource.data.unread.diff(resource.data.unread).affectedKeys().hasOnly([request.auth.uid])
+          && request.resource.data.unread[request.auth.uid] == 0;
+      }
+
+      allow get: if isConversationMember();
+      allow list: if isSignedIn() && request.auth.uid in resource.data.memberIds;
+      allow create: if isConversationMember() && isActiveUser() && isSendingMessage({});
+      allow update: if isConversationMember() && isActiveUser()
+        && (isClearingOwnUnreadCount() || isSendingMessage(resource.data.unread));
+
+      match /messages/{messageId} {
+        function isValidMessage(message) {
+          return message.keys().hasOnly(['conversationId', 'senderId', 'text', 'reportId', 'sentAt'])
+            && message.conversationId == conversationId
+            && message.senderId == request.auth.uid
+            && isText(message.text, 1, 1000)
+            && message.text.trim() != ''
+            && isOptionalId(message.reportId)
+            && message.sentAt == request.time;
+        }
+
+        function isRecordedInConversation() {
+          let conversation = getAfter(/databases/$(database)/documents/conversations/$(conversationId)).data;
+          return conversation.lastMessage.id == messageId && conversation.lastMessageAt == request.time;
+        }
+
+        allow read: if isConversationMember();
+        // flagAbuse refuses other ids, so a message with one could not be flagged.
+        allow create: if isConversationMember()
+          && isOptionalId(messageId)
+          && isValidMessage(request.resource.data)
+          && isRecordedInConversation();
+      }
+    }
+
     // Moderation
 
     match /abuseFlags/{flagId} {

@@ -15,7 +15,13 @@ export function QueryBanner({query, style}) {
           time: formatRelativeTime(query.syncedAt),
         })
       : t('common.offline.title');
-    return <Banner icon="cloud-off-outline" message={message} style={style} />;
+    return (
+      <Banner
+        icon="cloud-off-outline"
+        message={query.offlineMessage ?? message}
+        style={style}
+      />
+    );
   }
   if (query.isSlow) {
     return <SlowBanner onRetry={query.refetch} style={style} />;

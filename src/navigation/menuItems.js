@@ -1,3 +1,4 @@
+import {selectUnreadTotal} from '../store/chatSlice';
 import {selectQueueItemCount} from '../store/queue';
 
 /** The side menu's entries by route name. selectBadgeCount is a store selector. */
@@ -34,6 +35,8 @@ export const MENU_ITEMS = {
     section: 'citizen',
     icon: 'chat-outline',
     labelKey: 'common.menu.chat',
+    selectBadgeCount: selectUnreadTotal,
+    badgeLabelKey: 'common.menu.unreadTotal',
   },
   Organisation: {
     section: 'staff',

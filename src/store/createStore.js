@@ -1,9 +1,11 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {api} from './api';
 import {categoriesSlice} from './categoriesSlice';
+import {chatSlice} from './chatSlice';
 import {deviceSlice} from './deviceSlice';
 import {draftsSlice} from './draftsSlice';
 import {offlineCacheSlice} from './offlineCacheSlice';
+import {outboxSlice} from './outboxSlice';
 import {createPersistence} from './persistence';
 import {preferencesSlice} from './preferencesSlice';
 import {queueActivitySlice, queueSlice} from './queue';
@@ -18,9 +20,11 @@ export function createStore(services) {
     reducer: {
       api: api.reducer,
       categories: persistSlice(categoriesSlice),
+      chat: chatSlice.reducer,
       device: deviceSlice.reducer,
       drafts: persistSlice(draftsSlice),
       offlineCache: persistSlice(offlineCacheSlice),
+      outbox: persistSlice(outboxSlice),
       preferences: persistSlice(preferencesSlice),
       queue: persistSlice(queueSlice),
       queueActivity: queueActivitySlice.reducer,

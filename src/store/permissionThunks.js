@@ -1,4 +1,5 @@
 import {selectPermissionStatus, setPermissionStatus} from './deviceSlice';
+import {selectPreferences, updatePreferences} from './preferencesSlice';
 
 export function checkPermission(name) {
   return async (dispatch, getState, {permissions}) => {
@@ -18,5 +19,15 @@ export function requestPermission(name) {
     const status = await permissions.requestPermission(name);
     dispatch(setPermissionStatus({name, status}));
     return status;
+  };
+}
+
+/** Asks after the first action that can cause a notification. From then on only Settings asks. */
+export function requestNotificationsOnce() {
+  return async (dispatch, getState) => {
+    if (!selectPreferences(getState()).hasRequestedNotifications) {
+      dispatch(updatePreferences({hasRequestedNotifications: true}));
+      await dispatch(requestPermission('notifications'));
+    }
   };
 }

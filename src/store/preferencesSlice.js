@@ -10,6 +10,7 @@ export const preferencesSlice = createSlice({
     radiusMeters: 5000,
     filterCategoryIds: [],
     isBinLayerVisible: true,
+    hasRequestedNotifications: false,
   },
   reducers: {
     updatePreferences(state, {payload: preferences}) {

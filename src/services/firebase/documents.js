@@ -26,7 +26,11 @@ export async function fetchDocuments(documentsQuery) {
   return snapshot.docs.map(serializeDocument);
 }
 
-function subscribeToServerSnapshots(source, serialize, {onData, onError}) {
+export function subscribeToServerSnapshots(
+  source,
+  serialize,
+  {onData, onError},
+) {
   return onSnapshot(
     source,
     {includeMetadataChanges: true},
