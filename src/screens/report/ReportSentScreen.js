@@ -1,12 +1,13 @@
 import {hasHazardousCategory} from '@tidypin/domain';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ReportCard} from '../../components/ReportCard';
 import {useCategories} from '../../hooks/useCategories';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useServices} from '../../hooks/useServices';
+import {requestNotificationsOnce} from '../../store/permissionThunks';
 import {selectReportDelivery} from '../../store/queue';
 import {useGetReportQuery} from '../../store/reportsApi';
 import {selectUserId} from '../../store/sessionSlice';
@@ -25,6 +26,7 @@ export function ReportSentScreen({navigation, route}) {
   const {queuedReport} = route.params;
   const reportId = queuedReport.clientId;
   const {t} = useTranslation();
+  const dispatch = useDispatch();
   const {fileSystem} = useServices();
   const {getCategories} = useCategories();
   const {formatDateTime} = useFormatters();
@@ -46,6 +48,11 @@ export function ReportSentScreen({navigation, route}) {
         fileSystem.getPhotoUri(fileName),
       ),
   };
+
+  function leaveForOthers() {
+    navigation.popTo('Main');
+    dispatch(requestNotificationsOnce());
+  }
 
   return (
     <DeliveryResult
@@ -75,7 +82,7 @@ export function ReportSentScreen({navigation, route}) {
       <Button
         variant="secondary"
         label={t('report.sent.leave')}
-        onPress={() => navigation.popTo('Main')}
+        onPress={leaveForOthers}
       />
       <ReportAnotherButton />
     </DeliveryResult>
