@@ -17,6 +17,13 @@ const TAGS_BY_LAYER = {
 
 const getSearchTags = (result, error, search) => [TAGS_BY_LAYER[search.layer]];
 
+/** requestedAt tells which of the user's own reports were accepted too late to be in the result. */
+async function runSearch(algorithm, firebase, search, cursor) {
+  const requestedAt = Date.now();
+  const index = createGeoIndex(firebase, search);
+  return {...(await algorithm(index, search, cursor)), requestedAt};
+}
+
 // A search is an area (utils/geoSearch/areas.js) with `{layer, categoryIds?, orgId?}`.
 const mapApi = api
   .enhanceEndpoints({addTagTypes: ['Bins', 'Incidents']})
@@ -26,20 +33,15 @@ const mapApi = api
         query:
           search =>
           ({firebase}) =>
-            summarizeArea(createGeoIndex(firebase, search), search),
+            runSearch(summarizeArea, firebase, search),
         providesTags: getSearchTags,
       }),
-      // search.summary, if given, limits the list to the matches of that summary.
       getNearest: build.infiniteQuery({
         infiniteQueryOptions: CURSOR_PAGING,
         query:
           ({queryArg: search, pageParam: cursor}) =>
           ({firebase}) =>
-            fetchNearestPage(
-              createGeoIndex(firebase, search),
-              search,
-              cursor ?? search.summary,
-            ),
+            runSearch(fetchNearestPage, firebase, search, cursor),
         providesTags: getSearchTags,
       }),
       getBin: build.query({

@@ -10,6 +10,9 @@ import {fetchPage} from './pages';
 // count() bills one read per 1,000 index entries, so this bounds a count at 10 reads.
 export const MAX_RANGE_COUNT = 10_000;
 
+// Firestore's limit for array-contains-any.
+export const MAX_FILTER_CATEGORY_COUNT = 30;
+
 // The three layers of Around Me share a budget of 400 reads.
 const LAYERS = {
   reports: {

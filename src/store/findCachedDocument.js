@@ -1,22 +1,25 @@
-/** Only a report's document id equals its clientId. */
-function findNestedReport(value, reportId) {
+function findNestedObject(value, isMatch) {
   if (value === null || typeof value !== 'object') {
     return undefined;
   }
-  if (value.id === reportId && value.clientId === reportId && value.status) {
+  if (isMatch(value)) {
     return value;
   }
   for (const child of Object.values(value)) {
-    const report = findNestedReport(child, reportId);
-    if (report) {
-      return report;
+    const match = findNestedObject(child, isMatch);
+    if (match) {
+      return match;
     }
   }
   return undefined;
 }
 
-/** Returns `{data, syncedAt}` for the newest copy of a report in any query result, or undefined. */
-export function findCachedReport(state, reportId) {
+/**
+ * Returns `{data, syncedAt}` for the newest copy of a document in any query result, or undefined.
+ * fieldName is a field that only the documents of its collection have.
+ */
+export function findCachedDocument(state, id, fieldName) {
+  const isMatch = value => value.id === id && fieldName in value;
   const results = [
     ...Object.values(state.offlineCache.entries),
     ...Object.values(state.api.queries).map(query => ({
@@ -26,7 +29,7 @@ export function findCachedReport(state, reportId) {
   ];
   return results
     .map(({data, syncedAt}) => ({
-      data: findNestedReport(data, reportId),
+      data: findNestedObject(data, isMatch),
       syncedAt,
     }))
     .filter(({data}) => data)
