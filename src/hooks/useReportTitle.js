@@ -1,12 +1,7 @@
-import {useCategories} from './useCategories';
-import {useFormatters} from './useFormatters';
+import {useCategoryText} from './useCategoryText';
 
 /** A report is titled by its comment, or by its categories if it has none. */
 export function useReportTitle({comment, categoryIds}) {
-  const {getCategories} = useCategories();
-  const {formatList} = useFormatters();
-  return (
-    comment ||
-    formatList(getCategories(categoryIds).map(category => category.label))
-  );
+  const categoryText = useCategoryText(categoryIds);
+  return comment || categoryText;
 }

@@ -10,6 +10,7 @@ export const preferencesSlice = createSlice({
     radiusMeters: 5000,
     filterCategoryIds: [],
     isBinLayerVisible: true,
+    hasRequestedLocation: false,
     hasRequestedNotifications: false,
   },
   reducers: {
