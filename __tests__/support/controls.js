@@ -1,0 +1,14 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+/** Waits until the control is on screen and enabled, then presses it. */
+export async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, {name, disabled: false}));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

@@ -1,0 +1,18 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+function createMapEvent({lat, lon}) {
+  return {nativeEvent: {coordinate: {latitude: lat, longitude: lon}}};
+}
+
+export async function pressMap(position) {
+  fireEvent.press(await screen.findByTestId('map'), createMapEvent(position));
+}
+
+export async function panMap(region) {
+  const map = await screen.findByTestId('map');
+  fireEvent(map, 'regionChangeComplete', region, {isGesture: true});
+}
+
+export function dragMarker(marker, position) {
+  fireEvent(marker, 'dragEnd', createMapEvent(position));
+}
