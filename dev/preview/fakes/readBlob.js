@@ -1,0 +1,4 @@
+export async function readBlob(uri) {
+  const response = await fetch(uri);
+  return response.blob();
+}
