@@ -1,15 +1,12 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAsyncAction} from '../hooks/useAsyncAction';
-import {useSnackbar} from '../hooks/useSnackbar';
 import {useFlagAbuseMutation} from '../store/flagsApi';
 import {colors} from '../theme';
-import {AbuseReasonGroup} from './AbuseReasonGroup';
+import {AbuseReasonSheet} from './AbuseReasonSheet';
 import {AppText} from './AppText';
-import {Sheet} from './Sheet';
-import {SubmitButton} from './SubmitButton';
 
-function AbuseForm({
+/** Flags a report, a message or a user. conversationId is for a message, and isCleaned for a report. */
+export function ReportAbuseSheet({
+  isVisible,
   onDismiss,
   targetType,
   targetId,
@@ -17,49 +14,33 @@ function AbuseForm({
   isCleaned,
 }) {
   const {t} = useTranslation();
-  const showSnackbar = useSnackbar();
-  const [reason, setReason] = useState(null);
   const [flagAbuse] = useFlagAbuseMutation();
   const isMessage = targetType === 'message';
 
-  const action = useAsyncAction(async () => {
+  async function submitFlag(reason) {
     await flagAbuse({
       targetType,
       targetId,
       reason,
       ...(isMessage && {conversationId}),
     }).unwrap();
-    onDismiss();
-    showSnackbar(t('admin.flag.sent'));
-  });
+    return t('admin.flag.sent');
+  }
 
+  if (!isVisible) {
+    return null;
+  }
   return (
-    <Sheet
-      isVisible
+    <AbuseReasonSheet
       title={t('admin.flag.title')}
-      onDismiss={onDismiss}
-      footer={
-        <SubmitButton
-          action={action}
-          icon="flag-outline"
-          label={t('admin.flag.send')}
-          isDisabled={!reason}
-        />
-      }>
+      targetType={targetType}
+      isCleaned={isCleaned}
+      button={{icon: 'flag-outline', label: t('admin.flag.send')}}
+      onSubmit={submitFlag}
+      onDismiss={onDismiss}>
       <AppText color={colors.textMuted}>
         {isMessage ? t('admin.flag.messageHelp') : t('admin.flag.help')}
       </AppText>
-      <AbuseReasonGroup
-        targetType={targetType}
-        isCleaned={isCleaned}
-        value={reason}
-        onChange={setReason}
-      />
-    </Sheet>
+    </AbuseReasonSheet>
   );
-}
-
-/** Flags a report, a message or a user. The form is mounted on each opening, so it starts empty. */
-export function ReportAbuseSheet({isVisible, ...formProps}) {
-  return isVisible ? <AbuseForm {...formProps} /> : null;
 }

@@ -1,12 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AbuseReasonGroup} from '../../../components/AbuseReasonGroup';
+import {AbuseReasonSheet} from '../../../components/AbuseReasonSheet';
 import {CheckboxRow} from '../../../components/CheckboxRow';
 import {RowGroup} from '../../../components/RowGroup';
-import {Sheet} from '../../../components/Sheet';
-import {SubmitButton} from '../../../components/SubmitButton';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
-import {useSnackbar} from '../../../hooks/useSnackbar';
 import {useModerateTargetMutation} from '../../../store/adminApi';
 import {getActionOptions} from './getActionOptions';
 
@@ -14,12 +10,10 @@ import {getActionOptions} from './getActionOptions';
 export function ModerationSheet({
   target,
   reportStatus,
-  defaultReason = null,
+  defaultReason,
   onDismiss,
 }) {
   const {t} = useTranslation();
-  const showSnackbar = useSnackbar();
-  const [reason, setReason] = useState(defaultReason);
   const [selection, setSelection] = useState({});
   const [moderateTarget] = useModerateTargetMutation();
   const options = getActionOptions(t, target.targetType, reportStatus);
@@ -27,33 +21,31 @@ export function ModerationSheet({
     .map(({value}) => value)
     .filter(value => selection[value]);
 
-  const action = useAsyncAction(async () => {
+  async function submitActions(reason) {
     const {appliedActions} = await moderateTarget({
       ...target,
       actions,
       reason,
     }).unwrap();
-    onDismiss();
-    showSnackbar(
-      appliedActions.length === actions.length
-        ? t('admin.moderation.applied')
-        : t('admin.moderation.partlyApplied'),
-    );
-  });
+    return appliedActions.length === actions.length
+      ? t('admin.moderation.applied')
+      : t('admin.moderation.partlyApplied');
+  }
 
   return (
-    <Sheet
-      isVisible
+    <AbuseReasonSheet
       title={t('admin.moderation.takeAction')}
-      onDismiss={onDismiss}
-      footer={
-        <SubmitButton
-          action={action}
-          variant="danger"
-          label={t('admin.moderation.apply')}
-          isDisabled={!reason || actions.length === 0}
-        />
-      }>
+      reasonsTitle={t('admin.moderation.reason')}
+      targetType={target.targetType}
+      isCleaned={reportStatus === 'cleaned'}
+      defaultReason={defaultReason}
+      button={{
+        variant: 'danger',
+        label: t('admin.moderation.apply'),
+        isDisabled: actions.length === 0,
+      }}
+      onSubmit={submitActions}
+      onDismiss={onDismiss}>
       <RowGroup>
         {options.map(({value, title, description}) => (
           <CheckboxRow
@@ -67,13 +59,6 @@ export function ModerationSheet({
           />
         ))}
       </RowGroup>
-      <AbuseReasonGroup
-        title={t('admin.moderation.reason')}
-        targetType={target.targetType}
-        isCleaned={reportStatus === 'cleaned'}
-        value={reason}
-        onChange={setReason}
-      />
-    </Sheet>
+    </AbuseReasonSheet>
   );
 }

@@ -1,0 +1,37 @@
+import {useFormState} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Screen} from '../../components/Screen';
+import {ScrollContent} from '../../components/ScrollContent';
+import {SubmitButton} from '../../components/SubmitButton';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useSnackbar} from '../../hooks/useSnackbar';
+
+/** An editor with a Save button. It closes once onSave(values) resolves, then calls onClosed. */
+export function FormScreen({title, form, onSave, onClosed, children}) {
+  const {t} = useTranslation();
+  const showSnackbar = useSnackbar();
+  const {isDirty} = useFormState({control: form.control});
+  const closeScreen = useDiscardGuard(isDirty);
+
+  const action = useAsyncAction(async values => {
+    await onSave(values);
+    showSnackbar(t('admin.saved'));
+    closeScreen();
+    onClosed?.();
+  });
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <SubmitButton
+          action={action}
+          label={t('common.save')}
+          onPress={form.handleSubmit(action.run)}
+        />
+      }>
+      <ScrollContent>{children}</ScrollContent>
+    </Screen>
+  );
+}
