@@ -1,0 +1,7 @@
+import packageJson from '../../package.json';
+
+export const DEMO_CONFIG = {
+  appVersion: packageJson.version,
+  operatorName: 'Tidypin Association',
+  operatorEmail: 'privacy@example.org',
+};
