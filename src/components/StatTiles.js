@@ -1,13 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {useFormatters} from '../hooks/useFormatters';
-import {colors, radii, spacing} from '../theme';
-import {joinDetails} from '../utils/joinDetails';
-import {AppText} from './AppText';
+import {colors} from '../theme';
+import {CountTiles} from './CountTiles';
 
 export function StatTiles({registeredCount, cleanedCount, uncleanedCount}) {
   const {t} = useTranslation();
-  const {formatNumber} = useFormatters();
   const tiles = [
     {
       label: t('common.registered'),
@@ -22,33 +18,5 @@ export function StatTiles({registeredCount, cleanedCount, uncleanedCount}) {
     },
   ];
 
-  return (
-    <View style={styles.row}>
-      {tiles.map(({label, count, color}) => (
-        <View
-          key={label}
-          accessible
-          aria-label={joinDetails(label, formatNumber(count))}
-          style={styles.tile}>
-          <AppText variant="display" color={color}>
-            {formatNumber(count)}
-          </AppText>
-          <AppText variant="caption" color={colors.textMuted}>
-            {label}
-          </AppText>
-        </View>
-      ))}
-    </View>
-  );
+  return <CountTiles tiles={tiles} />;
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  tile: {
-    flexGrow: 1,
-    minWidth: '31%',
-    padding: spacing.md,
-    borderRadius: radii.card,
-    backgroundColor: colors.surface,
-  },
-});
