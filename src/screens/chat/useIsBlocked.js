@@ -1,0 +1,5 @@
+import {useGetBlockQuery} from '../../store/chatApi';
+
+export function useIsBlocked(userId) {
+  return Boolean(useGetBlockQuery(userId).currentData);
+}
