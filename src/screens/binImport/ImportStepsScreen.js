@@ -1,0 +1,75 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StepHeader} from '../../components/StepHeader';
+import {ColumnsStep} from './ColumnsStep';
+import {ImportCategoriesStep} from './ImportCategoriesStep';
+import {ImportProgress} from './ImportProgress';
+import {PreviewStep} from './PreviewStep';
+import {useImportAction} from './useImportAction';
+import {useImportExit} from './useImportExit';
+
+const STEPS = [ColumnsStep, ImportCategoriesStep, PreviewStep];
+
+/** The params are the picked `file` and `table`, the result of inspectBinFile. */
+export function ImportStepsScreen({route}) {
+  const {file, table} = route.params;
+  const {t} = useTranslation();
+  const [stepIndex, setStepIndex] = useState(0);
+  const [mapping, setMapping] = useState(table.suggestedMapping);
+  const [kind, setKind] = useState('bin');
+  const [confirmedBins, setConfirmedBins] = useState(null);
+  const importAction = useImportAction({fileName: file.fileName, kind});
+
+  const closeScreen = useImportExit({
+    isImporting: confirmedBins !== null,
+    isDone: importAction.progress.isDone,
+    hasChanges: mapping !== table.suggestedMapping,
+    onPreviousStep:
+      stepIndex > 0 && !confirmedBins
+        ? () => setStepIndex(stepIndex - 1)
+        : null,
+  });
+
+  function startImport(bins) {
+    setConfirmedBins(bins);
+    importAction.run(bins);
+  }
+
+  if (confirmedBins) {
+    return (
+      <ImportProgress
+        action={importAction}
+        bins={confirmedBins}
+        onDone={closeScreen}
+      />
+    );
+  }
+
+  const Step = STEPS[stepIndex];
+  const columns = table.columns.map(column => ({
+    ...column,
+    name:
+      column.name || t('binImport.columns.unnamed', {number: column.index + 1}),
+  }));
+  return (
+    <Step
+      header={
+        <StepHeader
+          title={t('binImport.title')}
+          stepIndex={stepIndex}
+          stepCount={STEPS.length}
+        />
+      }
+      file={file}
+      rowCount={table.rowCount}
+      columns={columns}
+      mapping={mapping}
+      kind={kind}
+      onMappingChange={fields => setMapping({...mapping, ...fields})}
+      onKindChange={setKind}
+      onNext={() => setStepIndex(stepIndex + 1)}
+      onImport={startImport}
+      onClose={closeScreen}
+    />
+  );
+}
