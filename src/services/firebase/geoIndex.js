@@ -14,7 +14,7 @@ export const MAX_RANGE_COUNT = 10_000;
 export const MAX_FILTER_CATEGORY_COUNT = 30;
 
 // The three layers of Around Me share a budget of 400 reads.
-const LAYERS = {
+export const LAYERS = {
   reports: {
     collectionName: 'reports',
     createFilter: () => where('status', '==', 'uncleaned'),
@@ -28,7 +28,7 @@ const LAYERS = {
   incidents: {
     collectionName: 'incidents',
     createFilter: () => where('status', '==', 'open'),
-    limits: {readBudget: 30, maxCellCount: 9, pageSize: 10},
+    limits: {readBudget: 40, maxCellCount: 16, pageSize: 10},
   },
   organisationBins: {
     collectionName: 'bins',

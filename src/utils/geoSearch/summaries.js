@@ -47,10 +47,14 @@ function addCount(cell, count, area) {
 }
 
 /** Returns the non-empty cells with their `count`, a marker position and their estimatedCount inside `area`. */
-export async function countCells(index, area, cells) {
+export async function countCells(index, area, cells, maxCount) {
   const countedCells = await Promise.all(
     cells.map(async cell =>
-      addCount(cell, await index.countRange(getCellRange(cell)), area),
+      addCount(
+        cell,
+        await index.countRange(getCellRange(cell), maxCount),
+        area,
+      ),
     ),
   );
   return countedCells.filter(cell => cell.count > 0);
