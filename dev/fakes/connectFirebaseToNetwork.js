@@ -1,4 +1,5 @@
-import {disableNetwork, enableNetwork, setLogLevel} from 'firebase/firestore';
+import {setLogLevel} from 'firebase/firestore';
+import {setFirestoreConnectivity} from '../../src/services/firebase/connectivity';
 import {addFetchGate} from './fetchGate';
 
 /**
@@ -20,8 +21,7 @@ export function connectFirebaseToNetwork({firebase, network, host, ports}) {
   const unsubscribe = network.onConnectionChange(state => {
     // The SDK logs an error when the server does not answer, which a stall intends.
     setLogLevel(state === 'stalled' ? 'silent' : 'warn');
-    const switchNetwork = state === 'failing' ? disableNetwork : enableNetwork;
-    switchNetwork(firebase.firestore);
+    setFirestoreConnectivity(firebase, state !== 'failing');
   });
 
   return () => {

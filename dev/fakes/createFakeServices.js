@@ -1,5 +1,5 @@
-import packageJson from '../../package.json';
 import {addMediaFaults} from './addMediaFaults';
+import {DEMO_CONFIG} from './demoConfig';
 import {applyDeviceState, DEFAULT_DEVICE_STATE} from './deviceState';
 import {createFakeGeolocation} from './fakeGeolocation';
 import {createFakeImagePicker} from './fakeImagePicker';
@@ -17,11 +17,7 @@ export function createFakeServices({
 }) {
   const permissions = createFakePermissions();
   const services = {
-    config: {
-      appVersion: packageJson.version,
-      operatorName: 'Tidypin Association',
-      operatorEmail: 'privacy@example.org',
-    },
+    config: DEMO_CONFIG,
     geolocation: createFakeGeolocation({permissions}),
     imagePicker: createFakeImagePicker({
       permissions,

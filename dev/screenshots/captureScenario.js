@@ -19,8 +19,7 @@ async function performScenario(phone, scenario) {
 }
 
 /** Writes the picture also when a step fails, since it shows why. */
-export async function captureScenario(preview, definition) {
-  const scenario = {...definition, ...(await definition.prepare?.())};
+async function capturePreparedScenario(preview, scenario) {
   const {account, language = 'en', fontScale, screenSize, isSlow} = scenario;
   // Signing in needs the connection, so these two fields apply after it.
   const {isOnline, serverState, ...device} = scenario.device ?? {};
@@ -41,5 +40,15 @@ export async function captureScenario(preview, definition) {
   } finally {
     await phone.page.screenshot({path: scenario.outputPath});
     await phone.close();
+  }
+}
+
+/** `prepare` may return a `cleanUp` that restores the demo data it changed. */
+export async function captureScenario(preview, definition) {
+  const scenario = {...definition, ...(await definition.prepare?.())};
+  try {
+    await capturePreparedScenario(preview, scenario);
+  } finally {
+    await scenario.cleanUp?.();
   }
 }

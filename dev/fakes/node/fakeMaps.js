@@ -44,7 +44,7 @@ function MapView({ref, ...props}) {
 
 function Marker({onPress, ...props}) {
   if (!onPress) {
-    return <View {...props} />;
+    return <View testID="map-marker" {...props} />;
   }
   const event = {
     nativeEvent: {action: 'marker-press', coordinate: props.coordinate},
@@ -52,6 +52,7 @@ function Marker({onPress, ...props}) {
   };
   return (
     <Pressable
+      testID="map-marker"
       accessibilityRole="button"
       {...props}
       onPress={() => onPress(event)}
