@@ -9,6 +9,11 @@ html {
   scrollbar-width: none;
 }
 
+/* react-native-svg never mirrors a text anchor. */
+svg {
+  direction: ltr;
+}
+
 input,
 textarea {
   outline: none;

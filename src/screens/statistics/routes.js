@@ -1,1 +1,7 @@
-export const statisticsRoutes = [];
+import {DashboardScreen} from './DashboardScreen';
+import {StatisticsScreen} from './StatisticsScreen';
+
+export const statisticsRoutes = [
+  {name: 'Dashboard', component: DashboardScreen},
+  {name: 'Statistics', component: StatisticsScreen},
+];
