@@ -52,7 +52,7 @@ test.each([
   });
 });
 
-test('records the points, periods and primary category in a contribution', async () => {
+test('records the points, periods and categories in a contribution', async () => {
   const report = await createReport(reporter, {
     categoryIds: ['plastic', 'hazardous'],
     now: new Date('2026-03-31T23:59:59Z'),
@@ -65,7 +65,7 @@ test('records the points, periods and primary category in a contribution', async
     status: 'uncleaned',
     locatorPoints: 2,
     locatorPeriodIds: ['allTime', 'month-2026-03'],
-    primaryCategoryId: 'hazardous',
+    categoryIds: ['plastic', 'hazardous'],
   });
 });
 

@@ -1,7 +1,6 @@
 import {
   getCleanerPoints,
   getDistanceMeters,
-  getPrimaryCategory,
   MAX_CLEANUP_DISTANCE_METERS,
 } from '@tidypin/domain';
 import {Timestamp} from 'firebase-admin/firestore';
@@ -18,7 +17,6 @@ import {claimMedia, verifyMediaUrl} from '../media/mediaRecords.js';
 import {mediaUrlSchema} from '../media/mediaUrlSchema.js';
 import {readPeriodIds} from '../rankings/periods.js';
 import {createContribution} from './createContribution.js';
-import {readCategories} from './readCategories.js';
 import {assertNotCleaned, assertPublished} from './reportAssertions.js';
 import {
   applyContribution,
@@ -64,16 +62,6 @@ function verifyCleanPhoto(transaction, {url, cleanerId, isReporter}) {
   return null;
 }
 
-async function createCleanerContribution(report, userId, cleanedAt) {
-  const categories = await readCategories(report.categoryIds);
-  return createContribution({
-    userId,
-    reportId: report.clientId,
-    activityAt: cleanedAt,
-    primaryCategoryId: getPrimaryCategory(categories).id,
-  });
-}
-
 export function handleMarkReportCleaned({caller, input, now}) {
   const cleanedAt = Timestamp.fromDate(now);
   return firestore.runTransaction(async transaction => {
@@ -82,7 +70,12 @@ export function handleMarkReportCleaned({caller, input, now}) {
     assertPublished(report, input.reportId);
     const contribution =
       findContribution(state, caller.id) ??
-      (await createCleanerContribution(report, caller.id, cleanedAt));
+      createContribution({
+        userId: caller.id,
+        reportId: input.reportId,
+        activityAt: cleanedAt,
+        categoryIds: report.categoryIds,
+      });
     if (contribution.isCleaner) {
       return {awardedPoints: contribution.cleanerPoints};
     }

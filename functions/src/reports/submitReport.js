@@ -1,7 +1,6 @@
 import {
   getGeohash,
   getLocatorPoints,
-  getPrimaryCategory,
   hasHazardousCategory,
   MAX_REPORT_PHOTO_COUNT,
   MAX_REPORTS_PER_DAY,
@@ -104,7 +103,7 @@ async function createReportState({caller, input, photoUrls, now}) {
     reportedAt: createdAt,
     locatorPeriodIds: periodIds,
     activityAt: capturedAt,
-    primaryCategoryId: getPrimaryCategory(categories).id,
+    categoryIds,
   });
   return applyContribution({report, contributions: []}, contribution);
 }
