@@ -4,6 +4,8 @@ import {runWithoutTriggers} from '../emulators/runWithoutTriggers';
 import {seedAccounts} from './seedAccounts';
 import {seedChat} from './seedChat';
 import {seedCompetitions} from './seedCompetitions';
+import {seedModeration} from './seedModeration';
+import {seedOrganisations} from './seedOrganisations';
 import {seedReports} from './seedReports';
 
 const SEED_STEPS = [
@@ -11,7 +13,9 @@ const SEED_STEPS = [
   seedAccounts,
   seedCompetitions,
   seedReports,
+  seedOrganisations,
   seedChat,
+  seedModeration,
 ];
 
 /**
