@@ -12,3 +12,8 @@ export function pressButton(name) {
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+export async function openMenuItem(name) {
+  await pressButton(/^Open menu/);
+  await pressControl('menuitem', name);
+}
