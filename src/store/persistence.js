@@ -36,7 +36,7 @@ export function createPersistence(storage) {
     /** Writes every pending change. Rejects if the slice sliceName could not be written. */
     async flushStorage(sliceName) {
       await persistor.flush();
-      await storagesBySliceName.get(sliceName)?.ensureWritten();
+      await storagesBySliceName.get(sliceName).ensureWritten();
     },
   };
 }

@@ -8,7 +8,7 @@ function selectQueuedFileNames(state) {
 }
 
 function selectDraftFileNames(state) {
-  return Object.values(state.drafts?.byUserId ?? {}).flatMap(
+  return Object.values(state.drafts.byUserId).flatMap(
     draft => draft.photoFileNames,
   );
 }
