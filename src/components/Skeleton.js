@@ -4,7 +4,7 @@ import {colors, radii, spacing} from '../theme';
 
 const ITEM_OPACITIES = [1, 0.85, 0.7, 0.55, 0.4, 0.25];
 
-/** A spinner above placeholders: 'rows' of people, report 'cards', or 'panels' of figures. */
+/** A spinner above placeholders: 'rows' of people, report 'cards', 'panels' of figures, or chat 'bubbles'. */
 export function Skeleton({shape = 'rows'}) {
   const {t} = useTranslation();
 
@@ -17,8 +17,15 @@ export function Skeleton({shape = 'rows'}) {
         size="large"
         color={colors.primary}
       />
-      {ITEM_OPACITIES.map(opacity => (
-        <View key={opacity} style={[styles.item, {opacity}]}>
+      {ITEM_OPACITIES.map((opacity, index) => (
+        <View
+          key={opacity}
+          style={[
+            styles.item,
+            {opacity},
+            shape === 'bubbles' &&
+              (index % 2 === 0 ? styles.receivedBubble : styles.sentBubble),
+          ]}>
           {shape === 'rows' && <View style={[styles.block, styles.avatar]} />}
           {shape === 'cards' && (
             <View style={[styles.block, styles.thumbnail]} />
@@ -53,6 +60,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  receivedBubble: {marginEnd: '30%'},
+  sentBubble: {marginStart: '30%'},
   block: {borderRadius: radii.control, backgroundColor: colors.track},
   avatar: {width: 36, height: 36, borderRadius: radii.round},
   thumbnail: {width: 68, height: 68},
