@@ -35,6 +35,14 @@ export async function createOrganisationMember({
   return {...user, orgId};
 }
 
+/** Creates a user who joins the inviter's organisation. */
+export async function inviteColleague(inviter, displayName = 'Chloé P.') {
+  const user = await createUser({displayName});
+  const {code} = await inviter.call('createInvitation');
+  const {orgId} = await user.call('redeemInvitation', {code});
+  return {...user, orgId};
+}
+
 async function addLocatedDocument(collectionPath, fields) {
   const data = {...DEMO_POSITION, note: '', createdAt: new Date(), ...fields};
   const {id} = await firestore

@@ -29,3 +29,8 @@ export const ORGANISATION_ERROR_REASONS = {
 export function normalizeInvitationCode(text) {
   return text.replace(/[\s-]/g, '').toUpperCase();
 }
+
+/** An organisation that was never verified is only an application, and has no bins or incidents. */
+export function isApplication({status}) {
+  return status === 'pending' || status === 'rejected';
+}

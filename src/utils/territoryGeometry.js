@@ -1,13 +1,14 @@
 // A territory is [minLon, minLat, maxLon, maxLat]; minLon > maxLon crosses the antimeridian.
 import {getDistanceMeters} from '@tidypin/domain';
+import {
+  getLongitudeSpan,
+  getRegionLongitudeSpan,
+  wrapLongitude,
+} from './boundingBoxes';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const MAX_MAP_LATITUDE = 85;
 const COORDINATE_DECIMAL_COUNT = 5;
-
-function wrapLongitude(lon) {
-  return Math.abs(lon) > 180 ? lon - Math.sign(lon) * 360 : lon;
-}
 
 function clampLatitude(lat) {
   return Math.max(-MAX_MAP_LATITUDE, Math.min(lat, MAX_MAP_LATITUDE));
@@ -21,10 +22,6 @@ function projectLatitude(lat) {
 
 function unprojectLatitude(y) {
   return Math.atan(Math.sinh(y * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
-}
-
-function getLongitudeSpan([minLon, , maxLon]) {
-  return maxLon - minLon + (minLon > maxLon ? 360 : 0);
 }
 
 /** Returns width / height as drawn on the map. */
@@ -65,10 +62,8 @@ export function getTerritoryOutline(territoryBBox) {
 
 /** Returns the territory under a centred frame that covers the given fractions of the map. */
 export function getFramedTerritory(region, {widthFraction, heightFraction}) {
-  const {latitude, longitude, latitudeDelta, longitudeDelta} = region;
-  // Android reports a negative longitudeDelta across the antimeridian.
-  const lonSpan = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
-  const halfWidth = (lonSpan * widthFraction) / 2;
+  const {latitude, longitude, latitudeDelta} = region;
+  const halfWidth = (getRegionLongitudeSpan(region) * widthFraction) / 2;
   const bottom = projectLatitude(latitude - latitudeDelta / 2);
   const top = projectLatitude(latitude + latitudeDelta / 2);
   const margin = ((top - bottom) * (1 - heightFraction)) / 2;

@@ -1,3 +1,4 @@
+import {isApplication} from '@tidypin/domain';
 import {firestore} from '../core/firebase.js';
 import {syncClaims} from '../core/userAccess.js';
 import {queryInvitations} from './invitations.js';
@@ -5,7 +6,7 @@ import {queryMembers, writeMembership} from './membership.js';
 
 /** Its bins still stand in the street and stay on the map, but nobody is left to close an incident. */
 async function dissolveOrganisation(transaction, organisation, now) {
-  if (['pending', 'rejected'].includes(organisation.get('status'))) {
+  if (isApplication(organisation.data())) {
     transaction.delete(organisation.ref);
     return;
   }
@@ -32,7 +33,11 @@ async function transferOrganisation(transaction, organisation, now) {
     member => member.id !== organisation.get('applicantId'),
   );
   if (successor) {
-    transaction.update(organisation.ref, {applicantId: successor.id});
+    // The contact is often the applicant's own address, so it leaves with them.
+    transaction.update(organisation.ref, {
+      applicantId: successor.id,
+      contact: null,
+    });
   } else {
     await dissolveOrganisation(transaction, organisation, now);
   }

@@ -10,13 +10,14 @@ import {
   reportCursorSchema,
 } from './territoryReports.js';
 
-export const EXPORT_PAGE_SIZE = 1000;
+const MAX_PAGE_SIZE = 1000;
 
 const PAGE_FORMATTERS = {csv: formatCsvPage, geojson: formatGeoJsonPage};
 
 const schema = dateRangeSchema.safeExtend({
   format: z.enum(Object.keys(PAGE_FORMATTERS)),
   cursor: reportCursorSchema,
+  pageSize: z.int().min(1).max(MAX_PAGE_SIZE).default(MAX_PAGE_SIZE),
 });
 
 /** Returns the next part of the file. The caller appends `text` until nextCursor is null. */
@@ -27,7 +28,7 @@ async function handleExportTerritoryReports({caller, input}) {
     {
       ordering: [['createdAt', 'asc']],
       cursor: input.cursor,
-      pageSize: EXPORT_PAGE_SIZE,
+      pageSize: input.pageSize,
     },
   );
   const text = await PAGE_FORMATTERS[input.format](items, {

@@ -1,0 +1,140 @@
+import fc from 'fast-check';
+import {createRandom} from '../../../dev/seed/createRandom';
+import {
+  getCoveringPrefixes,
+  getGeohashPrefixes,
+} from '../../../functions/src/organisations/geohashPrefixes';
+import {resetEmulators} from '../../support/emulators';
+import {createOrganisationMember} from '../../support/organisations';
+import {createReport} from '../../support/reports';
+import {
+  buildRandomReports,
+  buildReport,
+  computeExpectedStats,
+  storeReports,
+} from '../../support/territoryReports';
+
+const DATE_RANGE = {startDate: '2026-02-01', endDate: '2026-11-30'};
+
+beforeEach(resetEmulators);
+
+test.each([
+  ['a city', [2.31, 48.83, 2.42, 48.9], [2.29, 48.82, 2.44, 48.91]],
+  [
+    'a box across the antimeridian',
+    [177, -19, -178, -16],
+    [176, -19.5, 183, -15.5],
+  ],
+  ['a box around 0, 0', [-1, -1, 1, 1], [-1.3, -1.3, 1.3, 1.3]],
+  ['half the world', [-100, -60, 100, 60], [-130, -80, 130, 80]],
+])('equals brute force for %s', async (_, territoryBBox, reportBox) => {
+  const reports = buildRandomReports(createRandom(7), 40, reportBox);
+  await storeReports(reports);
+  const member = await createOrganisationMember({territoryBBox});
+
+  const stats = await member.call('getTerritoryStats', DATE_RANGE);
+
+  expect(stats.registeredCount).toBeGreaterThan(10);
+  expect(stats).toEqual(
+    computeExpectedStats(reports, territoryBBox, DATE_RANGE),
+  );
+});
+
+test('covers each corner of any territory with exactly one prefix', () => {
+  // Multiples of 11.25 are edges of geohash cells.
+  const createDegrees = limit =>
+    fc.oneof(
+      fc
+        .integer({min: -limit * 1e5, max: limit * 1e5})
+        .map(value => value / 1e5),
+      fc
+        .integer({min: -limit / 11.25, max: limit / 11.25})
+        .map(value => value * 11.25),
+    );
+  const span = fc.constantFrom(0.001, 0.05, 0.3, 2, 11.25, 100, 359.99);
+
+  fc.assert(
+    fc.property(
+      createDegrees(180),
+      createDegrees(90),
+      span,
+      span,
+      (minLon, minLat, lonSpan, latSpan) => {
+        const maxLon = minLon + lonSpan - (minLon + lonSpan > 180 ? 360 : 0);
+        const maxLat = Math.min(minLat + latSpan, 90);
+        const prefixes = getCoveringPrefixes([minLon, minLat, maxLon, maxLat]);
+        const corners = [minLat, maxLat].flatMap(lat =>
+          [minLon, maxLon].map(lon => ({lat, lon})),
+        );
+        return corners.every(
+          corner =>
+            prefixes.filter(prefix =>
+              getGeohashPrefixes(corner).includes(prefix),
+            ).length === 1,
+        );
+      },
+    ),
+    {numRuns: 500},
+  );
+});
+
+test('includes reports on the edges of the territory', async () => {
+  await storeReports([
+    buildReport({lat: 45, lon: 0}),
+    buildReport({lat: 46, lon: 1}),
+    buildReport({lat: 46.00001, lon: 1}),
+  ]);
+  const member = await createOrganisationMember({
+    territoryBBox: [0, 45, 1, 46],
+  });
+
+  const stats = await member.call('getTerritoryStats', DATE_RANGE);
+
+  expect(stats.registeredCount).toBe(2);
+});
+
+test('includes the whole of the first and last days', async () => {
+  await storeReports(
+    [
+      '2026-01-31T23:59:59.999Z',
+      '2026-02-01T00:00:00.000Z',
+      '2026-11-30T23:59:59.999Z',
+      '2026-12-01T00:00:00.000Z',
+    ].map(time => buildReport({createdAt: new Date(time)})),
+  );
+  const member = await createOrganisationMember();
+
+  const stats = await member.call('getTerritoryStats', DATE_RANGE);
+
+  expect(stats.registeredCount).toBe(2);
+});
+
+test('counts a removed report nowhere', async () => {
+  const member = await createOrganisationMember();
+  const report = await createReport(member, {now: new Date('2026-06-01')});
+  await member.call('removeReport', {reportId: report.id});
+
+  expect(await member.call('getTerritoryStats', DATE_RANGE)).toEqual({
+    registeredCount: 0,
+    cleanedCount: 0,
+    uncleanedCount: 0,
+    countsByCategory: {},
+  });
+});
+
+test.each([
+  ['startDate', '2026-02-30'],
+  ['startDate', '01/02/2026'],
+  ['startDate', '0000-01-01'],
+  ['endDate', '2026-01-31'],
+  ['orgId', 'another'],
+])('refuses %s = %j', async (field, value) => {
+  const member = await createOrganisationMember();
+
+  await expect(
+    member.call('getTerritoryStats', {...DATE_RANGE, [field]: value}),
+  ).rejects.toMatchObject({
+    code: 'invalid-argument',
+    details: {field},
+  });
+});

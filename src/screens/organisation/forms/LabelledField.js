@@ -1,0 +1,25 @@
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {FieldMessage} from '../../../components/FieldMessage';
+import {colors, spacing} from '../../../theme';
+
+/** Puts a label above a control that has none of its own, and its error or hint below. */
+export function LabelledField({label, error, hint, children}) {
+  return (
+    <View>
+      <AppText
+        variant="label"
+        role="heading"
+        color={colors.textMuted}
+        style={styles.label}>
+        {label}
+      </AppText>
+      {children}
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {margin: spacing.xs, marginBottom: spacing.sm},
+});

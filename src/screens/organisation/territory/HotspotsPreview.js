@@ -1,0 +1,93 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {CountMarker} from '../../../components/CountMarker';
+import {Icon} from '../../../components/Icon';
+import {QueryBanner} from '../../../components/QueryBanner';
+import {TerritoryMap} from '../../../components/TerritoryMap';
+import {Touchable} from '../../../components/Touchable';
+import {useQueryState} from '../../../hooks/useQueryState';
+import {useGetAreaSummaryQuery} from '../../../store/mapApi';
+import {colors, radii, spacing} from '../../../theme';
+import {
+  createClusterIndex,
+  getClusters,
+} from '../../../utils/geoSearch/clusters';
+import {EMPTY_SUMMARY} from '../../../utils/geoSearch/summaries';
+
+const MAX_HOTSPOT_COUNT = 8;
+
+// Clustering starts at street level and merges until MAX_HOTSPOT_COUNT remain.
+const MAX_ZOOM = 16;
+
+/** Shows where uncleaned trash gathers, whatever its date, and opens the full map. */
+export function HotspotsPreview({territoryBBox}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const query = useQueryState(
+    useGetAreaSummaryQuery({layer: 'reports', box: territoryBBox}),
+  );
+  const summary = query.data ?? EMPTY_SUMMARY;
+  const hotspots = useMemo(
+    () =>
+      getClusters(createClusterIndex(summary), {
+        box: territoryBBox,
+        zoom: MAX_ZOOM,
+        maxCount: MAX_HOTSPOT_COUNT,
+      }),
+    [summary, territoryBBox],
+  );
+
+  return (
+    <>
+      <Touchable
+        label={t('organisation.stats.hotspots')}
+        onPress={() => navigation.navigate('TerritoryHotspots')}
+        style={styles.card}>
+        <TerritoryMap
+          territoryBBox={territoryBBox}
+          isSizeVisible={false}
+          style={styles.map}>
+          {hotspots.map(({key, position, count}) => (
+            <CountMarker
+              key={key}
+              position={position}
+              count={count}
+              label={t('map.counts.reports', {count})}
+            />
+          ))}
+        </TerritoryMap>
+        <View style={styles.caption}>
+          <AppText variant="label" style={styles.title}>
+            {t('organisation.stats.hotspots')}
+          </AppText>
+          {query.isFetching ? (
+            <ActivityIndicator aria-hidden color={colors.primary} />
+          ) : (
+            <Icon name="chevron-right" size={20} color={colors.textMuted} />
+          )}
+        </View>
+      </Touchable>
+      {!query.isOffline && <QueryBanner query={query} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  map: {borderRadius: 0},
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  title: {flex: 1},
+});
