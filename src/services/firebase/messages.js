@@ -15,7 +15,8 @@ import {getConversationReference} from './conversations';
 import {serializeDocument, subscribeToServerSnapshots} from './documents';
 import {fetchPage} from './pages';
 
-const PAGE_SIZE = 30;
+// Opening a thread stays under 50 reads even if every message links a report.
+const PAGE_SIZE = 20;
 
 function getMessagesReference(firebase, conversationId) {
   return collection(
