@@ -1,9 +1,10 @@
 const MODULUS = 2_147_483_647;
 const MULTIPLIER = 48_271;
 
-/** A Lehmer generator, so that each run draws the same demo data. `seed` is a positive integer. */
+/** A Lehmer generator, so that each run draws the same demo data. `seed` is any integer. */
 export function createRandom(seed) {
-  let state = (seed * MULTIPLIER) % MODULUS;
+  // A state of 0 would never change.
+  let state = (Math.abs(seed) * MULTIPLIER) % MODULUS || 1;
 
   function getNumber(min, max) {
     state = (state * MULTIPLIER) % MODULUS;
