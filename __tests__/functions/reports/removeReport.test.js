@@ -1,5 +1,7 @@
 import {randomUUID} from 'node:crypto';
+import {getDayId} from '@tidypin/domain';
 import {Timestamp} from 'firebase-admin/firestore';
+import {firestore} from '../../../functions/src/core/firebase';
 import {
   readCollection,
   readDocument,
@@ -54,6 +56,19 @@ test('prevents a delayed submission from publishing the report', async () => {
 
   expect(await readDocument(`reports/${clientId}`)).toMatchObject({
     status: 'removed',
+  });
+});
+
+test('refuses the 201st unknown id of a day', async () => {
+  await firestore
+    .doc(`users/${reporter.id}/quotas/tombstones`)
+    .set({dayId: getDayId(new Date()), count: 199});
+  await reporter.call('removeReport', {reportId: randomUUID()});
+
+  const request = reporter.call('removeReport', {reportId: randomUUID()});
+
+  await expect(request).rejects.toMatchObject({
+    details: {reason: 'daily-limit-reached'},
   });
 });
 

@@ -41,6 +41,12 @@ export async function handleCreateProfile({caller, input, now}) {
 
   await firestore.runTransaction(async transaction => {
     const snapshot = await transaction.get(userReference);
+    if (snapshot.get('isSuspended')) {
+      throw createRefusal(
+        'account-suspended',
+        `users/${caller.id} is suspended`,
+      );
+    }
     if (snapshot.exists) {
       return;
     }

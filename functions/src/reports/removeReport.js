@@ -1,9 +1,16 @@
 import {z} from 'zod';
+import {checkDailyQuota} from '../core/dailyQuota.js';
 import {defineCallable} from '../core/defineCallable.js';
 import {firestore} from '../core/firebase.js';
 import {assertNotCleaned, assertReporter} from './reportAssertions.js';
 import {findContribution, readReportState} from './reportState.js';
 import {writeTombstone} from './writeTombstone.js';
+
+const TOMBSTONE_QUOTA = {
+  name: 'tombstones',
+  limit: 200,
+  reason: 'daily-limit-reached',
+};
 
 const schema = z.strictObject({reportId: z.guid()});
 
@@ -13,12 +20,20 @@ export async function handleRemoveReport({caller, input: {reportId}, now}) {
     if (state.report?.status === 'removed') {
       return;
     }
-    // An unknown id gets a tombstone too, so that a delayed submission cannot publish it.
     if (state.report) {
       assertReporter(findContribution(state, caller.id), reportId);
       assertNotCleaned(state.report);
+      await writeTombstone(transaction, {state, reportId, now});
+      return;
     }
+    // An unknown id gets a tombstone too, so that a delayed submission cannot publish it.
+    const consumeQuota = await checkDailyQuota(transaction, {
+      quota: TOMBSTONE_QUOTA,
+      userId: caller.id,
+      now,
+    });
     await writeTombstone(transaction, {state, reportId, now});
+    consumeQuota();
   });
 }
 
