@@ -1,16 +1,18 @@
 import {DarkTheme} from '@react-navigation/native';
-import {configureFonts, MD3DarkTheme} from 'react-native-paper';
+import {configureFonts, DefaultTheme} from 'react-native-paper';
 import {applyOpacity, colors} from './colors';
 import {getFontStyle} from './typography';
 
 export function createPaperTheme(language) {
   return {
-    ...MD3DarkTheme,
+    // Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it bundles every component.
+    ...DefaultTheme,
+    dark: true,
     fonts: configureFonts({
       config: {...getFontStyle('medium', language), letterSpacing: 0},
     }),
     colors: {
-      ...MD3DarkTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: applyOpacity(colors.primary, 0.2),
