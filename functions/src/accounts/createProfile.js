@@ -6,7 +6,7 @@ import {
   normalizeSearchText,
 } from '@tidypin/domain';
 import {z} from 'zod';
-import {requireSignIn} from '../core/authorization.js';
+import {requireActiveUser, requireSignIn} from '../core/authorization.js';
 import {defineCallable} from '../core/defineCallable.js';
 import {auth, firestore} from '../core/firebase.js';
 import {createRefusal} from '../core/refusal.js';
@@ -32,7 +32,8 @@ async function requireAuthAccount(authData) {
       `Auth user ${caller.id} does not exist`,
     );
   }
-  return caller;
+  const profile = await firestore.doc(`users/${caller.id}`).get();
+  return profile.exists ? requireActiveUser(authData) : caller;
 }
 
 export async function handleCreateProfile({caller, input, now}) {
@@ -41,12 +42,6 @@ export async function handleCreateProfile({caller, input, now}) {
 
   await firestore.runTransaction(async transaction => {
     const snapshot = await transaction.get(userReference);
-    if (snapshot.get('isSuspended')) {
-      throw createRefusal(
-        'account-suspended',
-        `users/${caller.id} is suspended`,
-      );
-    }
     if (snapshot.exists) {
       return;
     }
