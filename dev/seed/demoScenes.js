@@ -1,27 +1,117 @@
-function defineScene(comment, categoryIds, ground, shapeNames) {
-  return {comment, categoryIds, ground, shapeNames};
-}
-
 /** What a demo report says and what its photo shows. */
-// prettier-ignore
 export const DEMO_SCENES = {
-  bench: defineScene('Broken bottles by the bench', ['plastic', 'glass'], 'grass', ['greenBottle', 'plasticBottle', 'brownBottle', 'shards']),
-  busStop: defineScene('Bottles behind the bus stop', ['plastic'], 'pavement', ['plasticBottle', 'plasticBottle', 'cup']),
-  takeaway: defineScene('Takeaway cups at the metro exit', ['plastic'], 'cobblestones', ['cup', 'cup', 'plasticBottle']),
-  runningTrack: defineScene('Water bottles along the running track', ['plastic'], 'grass', ['plasticBottle', 'cup', 'plasticBottle', 'plasticBottle']),
-  waterfront: defineScene('Washed up after the storm', ['plastic'], 'sand', ['plasticBottle', 'cup', 'plasticBottle']),
-  splitBag: defineScene('Split bag, spreading into the road', ['plastic', 'organic'], 'asphalt', ['sack', 'plasticBottle', 'apple', 'peel']),
-  picnic: defineScene('Picnic leftovers under the plane trees', ['plastic', 'metal'], 'grass', ['cup', 'redCan', 'plasticBottle', 'blueCan']),
-  playground: defineScene('Glass near the playground, bring gloves', ['glass'], 'sand', ['brownBottle', 'shards', 'greenBottle', 'shards']),
-  cycleLane: defineScene('Shards in the cycle lane', ['glass'], 'asphalt', ['greenBottle', 'shards', 'shards']),
-  bottleBank: defineScene('Left beside the full bottle bank', ['glass'], 'cobblestones', ['greenBottle', 'brownBottle', 'greenBottle']),
-  steps: defineScene('Cans on the steps', ['metal'], 'pavement', ['redCan', 'blueCan', 'redCan', 'blueCan']),
-  carPark: defineScene('Crushed cans in the car park', ['metal'], 'asphalt', ['blueCan', 'redCan', 'blueCan']),
-  fence: defineScene('Flyers along the fence', ['paper'], 'grass', ['newspaper', 'newspaper', 'newspaper']),
-  delivery: defineScene('Wet cardboard blocking the pavement', ['paper'], 'pavement', ['box', 'newspaper']),
-  market: defineScene('Fruit left after the market', ['organic'], 'cobblestones', ['peel', 'apple', 'apple', 'peel']),
-  monitor: defineScene('Smashed monitor and a keyboard', ['electronic'], 'pavement', ['monitor', 'keyboard']),
-  sofa: defineScene('Old sofa on the canal path', ['bulky'], 'cobblestones', ['sofa']),
-  tyres: defineScene('Pallet and tyres, needs two people', ['bulky'], 'grass', ['pallet', 'tyre', 'tyre']),
-  canister: defineScene('Leaking canister and old batteries', ['hazardous'], 'asphalt', ['canister', 'battery', 'battery', 'battery']),
+  bench: {
+    comment: 'Broken bottles by the bench',
+    categoryIds: ['plastic', 'glass'],
+    ground: 'grass',
+    shapeNames: ['greenBottle', 'plasticBottle', 'brownBottle', 'shards'],
+  },
+  busStop: {
+    comment: 'Bottles behind the bus stop',
+    categoryIds: ['plastic'],
+    ground: 'pavement',
+    shapeNames: ['plasticBottle', 'plasticBottle', 'cup'],
+  },
+  takeaway: {
+    comment: 'Takeaway cups at the metro exit',
+    categoryIds: ['plastic'],
+    ground: 'cobblestones',
+    shapeNames: ['cup', 'cup', 'plasticBottle'],
+  },
+  runningTrack: {
+    comment: 'Water bottles along the running track',
+    categoryIds: ['plastic'],
+    ground: 'grass',
+    shapeNames: ['plasticBottle', 'cup', 'plasticBottle', 'plasticBottle'],
+  },
+  waterfront: {
+    comment: 'Washed up after the storm',
+    categoryIds: ['plastic'],
+    ground: 'sand',
+    shapeNames: ['plasticBottle', 'cup', 'plasticBottle'],
+  },
+  splitBag: {
+    comment: 'Split bag, spreading into the road',
+    categoryIds: ['plastic', 'organic'],
+    ground: 'asphalt',
+    shapeNames: ['sack', 'plasticBottle', 'apple', 'peel'],
+  },
+  picnic: {
+    comment: 'Picnic leftovers under the plane trees',
+    categoryIds: ['plastic', 'metal'],
+    ground: 'grass',
+    shapeNames: ['cup', 'redCan', 'plasticBottle', 'blueCan'],
+  },
+  playground: {
+    comment: 'Glass near the playground, bring gloves',
+    categoryIds: ['glass'],
+    ground: 'sand',
+    shapeNames: ['brownBottle', 'shards', 'greenBottle', 'shards'],
+  },
+  cycleLane: {
+    comment: 'Shards in the cycle lane',
+    categoryIds: ['glass'],
+    ground: 'asphalt',
+    shapeNames: ['greenBottle', 'shards', 'shards'],
+  },
+  bottleBank: {
+    comment: 'Left beside the full bottle bank',
+    categoryIds: ['glass'],
+    ground: 'cobblestones',
+    shapeNames: ['greenBottle', 'brownBottle', 'greenBottle'],
+  },
+  steps: {
+    comment: 'Cans on the steps',
+    categoryIds: ['metal'],
+    ground: 'pavement',
+    shapeNames: ['redCan', 'blueCan', 'redCan', 'blueCan'],
+  },
+  carPark: {
+    comment: 'Crushed cans in the car park',
+    categoryIds: ['metal'],
+    ground: 'asphalt',
+    shapeNames: ['blueCan', 'redCan', 'blueCan'],
+  },
+  fence: {
+    comment: 'Flyers along the fence',
+    categoryIds: ['paper'],
+    ground: 'grass',
+    shapeNames: ['newspaper', 'newspaper', 'newspaper'],
+  },
+  delivery: {
+    comment: 'Wet cardboard blocking the pavement',
+    categoryIds: ['paper'],
+    ground: 'pavement',
+    shapeNames: ['box', 'newspaper'],
+  },
+  market: {
+    comment: 'Fruit left after the market',
+    categoryIds: ['organic'],
+    ground: 'cobblestones',
+    shapeNames: ['peel', 'apple', 'apple', 'peel'],
+  },
+  monitor: {
+    comment: 'Smashed monitor and a keyboard',
+    categoryIds: ['electronic'],
+    ground: 'pavement',
+    shapeNames: ['monitor', 'keyboard'],
+  },
+  sofa: {
+    comment: 'Old sofa on the canal path',
+    categoryIds: ['bulky'],
+    ground: 'cobblestones',
+    shapeNames: ['sofa'],
+  },
+  tyres: {
+    comment: 'Pallet and tyres, needs two people',
+    categoryIds: ['bulky'],
+    ground: 'grass',
+    shapeNames: ['pallet', 'tyre', 'tyre'],
+  },
+  canister: {
+    comment: 'Leaking canister and old batteries',
+    categoryIds: ['hazardous'],
+    ground: 'asphalt',
+    shapeNames: ['canister', 'battery', 'battery', 'battery'],
+  },
 };

@@ -14,7 +14,7 @@ const FIRST_SERIAL_NUMBER = 100;
 const MIN_AGE_MS = DAY_MS / 6;
 const RECENT_DAY_COUNT = 18;
 // From this month back to eleven months ago.
-const CITIZEN_MONTHLY_REPORT_COUNTS = [3, 3, 4, 5, 3, 2, 4, 3, 3, 2, 2, 1];
+const CITIZEN_MONTHLY_REPORT_COUNTS = [2, 2, 3, 4, 3, 1, 3, 2, 3, 2, 1, 1];
 
 const {citizen, neighbour} = DEMO_ACCOUNTS;
 const {amina, liWei, chloe, marc, ...abroad} = COMMUNITY_ACCOUNTS;
@@ -23,19 +23,19 @@ const PARIS_CLEANERS = [neighbour, neighbour, amina, liWei, chloe, citizen];
 
 // Each row is [reporter, centre, count of recent reports, count of older reports].
 const ACTIVITY = [
-  [neighbour, DEMO_POSITION, 11, 3],
-  [amina, DEMO_POSITION, 13, 2],
-  [liWei, DEMO_POSITION, 9, 2],
-  [chloe, DEMO_POSITION, 8, 1],
-  [marc, DEMO_POSITION, 6, 1],
-  [abroad.rafael, {lat: -23.55, lon: -46.63}, 5, 9],
-  [abroad.jonas, {lat: 52.52, lon: 13.4}, 4, 7],
-  [abroad.youssef, {lat: 31.63, lon: -8.0}, 3, 5],
-  [abroad.olivia, {lat: -37.8, lon: 144.98}, 2, 4],
-  [abroad.priya, {lat: 12.97, lon: 77.59}, 3, 2],
-  [abroad.giulia, {lat: 45.46, lon: 9.19}, 2, 2],
-  [abroad.lucia, {lat: 40.42, lon: -3.7}, 2, 1],
-  [abroad.ines, {lat: 38.75, lon: -9.16}, 1, 1],
+  [neighbour, DEMO_POSITION, 9, 2],
+  [amina, DEMO_POSITION, 11, 1],
+  [liWei, DEMO_POSITION, 8, 1],
+  [chloe, DEMO_POSITION, 6, 1],
+  [marc, DEMO_POSITION, 5, 0],
+  [abroad.rafael, {lat: -23.55, lon: -46.63}, 4, 6],
+  [abroad.jonas, {lat: 52.52, lon: 13.4}, 3, 4],
+  [abroad.youssef, {lat: 31.63, lon: -8.0}, 2, 3],
+  [abroad.olivia, {lat: -37.8, lon: 144.98}, 2, 2],
+  [abroad.priya, {lat: 12.97, lon: 77.59}, 2, 1],
+  [abroad.giulia, {lat: 45.46, lon: 9.19}, 1, 1],
+  [abroad.lucia, {lat: 40.42, lon: -3.7}, 1, 1],
+  [abroad.ines, {lat: 38.75, lon: -9.16}, 1, 0],
   // The open Atlantic, counted as "Unknown".
   [abroad.ines, {lat: 38, lon: -18}, 0, 1],
 ];

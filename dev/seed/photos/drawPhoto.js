@@ -7,7 +7,7 @@ import {
 } from './drawGround';
 import {LITTER_SHAPES} from './litterShapes';
 
-// The first shape is the subject. All stay inside the centre square, which thumbnails show.
+// The first shape is the subject, near the centre so that a square thumbnail shows it.
 const SHAPE_LAYOUT = [
   {x: 410, y: 340, scale: 1.3, maxAngle: 55},
   {x: 700, y: 540, scale: 1.05, maxAngle: 110},
