@@ -33,10 +33,10 @@ export function createPersistence(storage) {
       return persistor;
     },
 
-    /** Writes every pending change. Rejects if the slice sliceName could not be written. */
+    /** Writes every pending change. With the optional sliceName, rejects if that slice could not be written. */
     async flushStorage(sliceName) {
       await persistor.flush();
-      await storagesBySliceName.get(sliceName).ensureWritten();
+      await storagesBySliceName.get(sliceName)?.ensureWritten();
     },
   };
 }

@@ -1,3 +1,4 @@
+import {flushStorage} from '../../../src/store/persistence';
 import {
   deleteQueuedReport,
   selectQueueItemCount,
@@ -24,6 +25,14 @@ async function launchWithStoredQueue(value) {
   await advanceTime();
   return app;
 }
+
+test('flushStorage without a slice name writes every pending change', async () => {
+  const app = await createQueueHarness();
+
+  await app.dispatch(flushStorage());
+
+  expect(app.phone.storedValues.get('tidypin:session')).toContain('maya');
+});
 
 describe('a stored queue', () => {
   test('of version 1 opens whole and is sent', async () => {
