@@ -2,12 +2,24 @@ import {PROJECT_ID} from '../../dev/emulators/settings';
 import {seedCategories} from '../../functions/src/categories/seedCategories';
 import {firestore} from '../../functions/src/core/firebase';
 
-async function deleteResource(url) {
+async function sendDelete(url) {
   const response = await fetch(url, {method: 'DELETE'});
   if (!response.ok) {
     throw new Error(
       `DELETE ${url} returned ${response.status}: ${await response.text()}`,
     );
+  }
+}
+
+// The Firestore emulator fails once for each listener that its client has cancelled.
+async function deleteResource(url, retryCount = 5) {
+  try {
+    await sendDelete(url);
+  } catch (error) {
+    if (retryCount === 0) {
+      throw error;
+    }
+    await deleteResource(url, retryCount - 1);
   }
 }
 
