@@ -9,6 +9,9 @@ import {onTestFinished} from './jest/onTestFinished';
 import {trackAppTimers} from './trackAppTimers';
 import {waitUntil} from './waitUntil';
 
+// With an empty Jest cache, the first launch compiles the libraries.
+const LAUNCH_TIMEOUT_MS = 120_000;
+
 // The first call of a function starts an emulator process, which takes seconds.
 configure({asyncUtilTimeout: 40_000});
 
@@ -49,6 +52,7 @@ export async function renderApp({
       user?.displayName && services.firebase.auth.currentUser
         ? isMenuMounted
         : () => navigationRef.isReady(),
+      LAUNCH_TIMEOUT_MS,
     );
   await waitUntilLaunched();
   setDevice({isOnline, serverState});

@@ -8,6 +8,14 @@ const {dependencies} = require('../../../package.json');
 
 const USES_WORKLETS = /['"]worklet['"]|['"]react-native-reanimated['"]/;
 
+// Like Metro's inline requires, lazy imports load a module on first use, and most are never used.
+const PRESETS = [
+  [
+    'module:@react-native/babel-preset',
+    {lazyImportExportTransform: () => true},
+  ],
+];
+
 const TRANSFORMER_VERSION = [
   fs.readFileSync(__filename, 'utf8'),
   dependencies['react-native'],
@@ -29,7 +37,7 @@ function compileSource(source, filename) {
     configFile: false,
     browserslistConfigFile: false,
     compact: false,
-    presets: ['module:@react-native/babel-preset'],
+    presets: PRESETS,
     plugins: [
       '@babel/plugin-transform-class-static-block',
       ...(USES_WORKLETS.test(source) ? ['react-native-worklets/plugin'] : []),
