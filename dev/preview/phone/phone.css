@@ -103,3 +103,8 @@ body > [style*='safe-area-inset-top'] {
     display: none;
   }
 }
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
