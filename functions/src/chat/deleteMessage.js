@@ -48,8 +48,8 @@ export async function deleteMessage({conversationId, messageId, addWrites}) {
     );
     if (conversation.exists && message.exists) {
       await removeFromConversation(transaction, conversation, message);
+      transaction.delete(message.ref);
     }
-    transaction.delete(message.ref);
     addWrites?.(transaction);
   });
 }

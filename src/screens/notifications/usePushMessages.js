@@ -5,35 +5,35 @@ import {useStore} from 'react-redux';
 import {useServices} from '../../hooks/useServices';
 import {api} from '../../store/api';
 import {selectOpenConversationId} from '../../store/chatSlice';
-import {selectPermissionStatus} from '../../store/deviceSlice';
 import {selectProfile} from '../../store/sessionSlice';
 import {useNotificationContent} from './useNotificationContent';
 
 function selectCanDisplay(state, {targetId}) {
   return (
     selectProfile(state) !== null &&
-    selectPermissionStatus(state, 'notifications') === 'granted' &&
     selectOpenConversationId(state) !== targetId
   );
 }
 
 /** Shows each message of the PushChannel as a notification, and removes them all on sign-out. */
 export function usePushMessages() {
-  const {pushChannel, notifications} = useServices();
+  const {pushChannel, notifications, permissions} = useServices();
   const {t} = useTranslation();
   const store = useStore();
   const fetchContent = useNotificationContent();
 
   const handlePushMessage = useEffectEvent(async pushMessage => {
     const {type, targetId} = pushMessage;
-    const canDisplay = () => selectCanDisplay(store.getState(), pushMessage);
     if (type === 'reportCleaned' || type === 'moderation') {
       store.dispatch(api.util.invalidateTags(['Reports']));
     }
+    if ((await permissions.checkPermission('notifications')) !== 'granted') {
+      return;
+    }
 
-    const content = canDisplay() && (await fetchContent(pushMessage));
-    // The user can open the thread or sign out while the content loads.
-    if (content && canDisplay()) {
+    const content = await fetchContent(pushMessage);
+    // The user can open the thread or sign out while the content loads, so this check comes last.
+    if (content && selectCanDisplay(store.getState(), pushMessage)) {
       await notifications.displayNotification({
         id: getNotificationId(pushMessage),
         ...content,
