@@ -1,5 +1,6 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
+import {useState} from 'react';
 import {Portal} from 'react-native-paper';
 import {useSelector} from 'react-redux';
 import {useDeviceSync} from '../hooks/useDeviceSync';
@@ -22,6 +23,15 @@ function selectSessionStage(state) {
   return selectProfile(state) ? 'signedIn' : 'awaitingProfile';
 }
 
+/** A removed screen stays mounted during its exit transition, when its session no longer exists. */
+function StageGuard({children}) {
+  const stage = useSelector(selectSessionStage);
+  const [initialStage] = useState(stage);
+  return stage === initialStage ? children : null;
+}
+
+const renderLayout = ({children}) => <StageGuard>{children}</StageGuard>;
+
 const Stack = createStackNavigator();
 
 export function RootNavigator() {
@@ -40,7 +50,9 @@ export function RootNavigator() {
       onReady={() => splashScreen.hide()}>
       {/* Sheets render in this host, where the navigation, confirm and snackbar contexts exist. */}
       <Portal.Host>
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Navigator
+          screenOptions={SCREEN_OPTIONS}
+          screenLayout={renderLayout}>
           {STACK_ROUTES[stage].map(route => (
             <Stack.Screen key={route.name} navigationKey={stage} {...route} />
           ))}
