@@ -108,9 +108,9 @@ test('keeps the first row of a file without a header', async () => {
 
 test.each([
   ['positionMissing', 'Park,Glass,,-3.2', '-3.2'],
-  ['positionUnreadable', 'Park,Glass,n/a,-3.2', 'n/a, -3.2'],
-  ['notDegrees', 'Park,Glass,673000,325000', '673000, 325000'],
-  ['outsideTerritory', 'Park,Glass,49.7668,-7.5572', '49.7668, -7.5572'],
+  ['positionUnreadable', 'Park,Glass,n/a,-3.2', 'n/a; -3.2'],
+  ['notDegrees', 'Park,Glass,673000,325000', '673000; 325000'],
+  ['outsideTerritory', 'Park,Glass,49.7668,-7.5572', '49.7668; -7.5572'],
   ['categoryMissing', 'Park,Textiles,55.95,-3.2', 'Textiles'],
 ])('rejects a row with the cause %s', async (cause, line, value) => {
   const {rejectedRows} = await convertFile(`${CLEAN_CSV}\n\n${line}`);

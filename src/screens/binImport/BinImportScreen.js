@@ -67,6 +67,7 @@ export function BinImportScreen({navigation}) {
             action={chooseAction.error ? chooseAction : inspectAction}
             icon="file-upload-outline"
             label={t('binImport.chooseFile')}
+            isDisabled={importsQuery.isOffline}
             onPress={chooseAction.run}
           />
           <AppText variant="caption" color={colors.textMuted} isCentered>

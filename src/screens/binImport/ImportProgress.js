@@ -46,6 +46,9 @@ export function ImportProgress({action, bins, onDone}) {
         totalCount={bins.length}
       />
       <ActionBanner action={action} />
+      {action.isPending && (
+        <Button isLoading variant="secondary" label={status.title} />
+      )}
       {error?.isTransient && (
         <Button label={t('common.tryAgain')} onPress={() => action.run(bins)} />
       )}

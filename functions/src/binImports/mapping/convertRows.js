@@ -7,10 +7,10 @@ import {shortenText} from './shortenText.js';
 // About 10 cm, so that a spreadsheet's rounding of long decimals does not change a row's key.
 const KEY_DECIMAL_COUNT = 6;
 
-function joinCells(cells, columnIndexes) {
+function joinCells(cells, columnIndexes, separator) {
   return [...new Set(columnIndexes.map(index => cells[index]))]
     .filter(Boolean)
-    .join(', ');
+    .join(separator);
 }
 
 function findPositionFault(
@@ -86,12 +86,12 @@ export function convertRows(rows, mapping, territoryBBox) {
   let shortenedNoteCount = 0;
 
   for (const {rowNumber, cells} of rows) {
-    const note = joinCells(cells, mapping.noteColumns);
+    const note = joinCells(cells, mapping.noteColumns, ', ');
     const rejectRow = (cause, columnIndexes) =>
       rejectedRows.push({
         rowNumber,
         cause,
-        value: shortenText(joinCells(cells, columnIndexes)),
+        value: shortenText(joinCells(cells, columnIndexes, '; ')),
         note: shortenText(note),
       });
     const position = readPosition(cells, mapping);

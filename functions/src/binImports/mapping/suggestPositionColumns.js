@@ -13,6 +13,11 @@ const SAMPLE_ROW_COUNT = 100;
 // Candidates are pairs of columns, so their number grows with the square of this limit.
 const MAX_AXIS_COLUMN_COUNT = 20;
 
+// Exports often write 0, 0 for an unknown position.
+function isKnownPosition(position) {
+  return position !== null && (position.lat !== 0 || position.lon !== 0);
+}
+
 function listCandidates(columnNames, sampleRows) {
   const columns = columnNames.map((name, index) => ({
     name,
@@ -69,7 +74,7 @@ export function suggestPositionColumns({columnNames, rows}, territoryBBox) {
       ...candidate,
       positions: sampleRows
         .map(row => readPosition(row.cells, candidate.mapping))
-        .filter(Boolean),
+        .filter(isKnownPosition),
     }))
     .filter(({positions}) => positions.length > 0);
 
@@ -86,14 +91,8 @@ export function suggestPositionColumns({columnNames, rows}, territoryBBox) {
       'No column holds point coordinates',
     );
   }
-  if (
-    !best.positions.some(
-      ({lat, lon}) => isInDegrees({lat, lon}) && (lat !== 0 || lon !== 0),
-    )
-  ) {
-    const {lat, lon} =
-      best.positions.find(position => !isInDegrees(position)) ??
-      best.positions[0];
+  if (!best.positions.some(isInDegrees)) {
+    const [{lat, lon}] = best.positions;
     throw createRefusal(
       'import-position-projected',
       `Coordinates such as (${lon}, ${lat}) are projected; expected WGS 84 degrees`,
