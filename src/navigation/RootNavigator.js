@@ -7,6 +7,7 @@ import {useDeviceSync} from '../hooks/useDeviceSync';
 import {useDirectionPrompt} from '../hooks/useDirectionPrompt';
 import {useServices} from '../hooks/useServices';
 import {useSessionSync} from '../hooks/useSessionSync';
+import {selectAreCategoriesLoaded} from '../store/categoriesSlice';
 import {selectProfile, selectUserId} from '../store/sessionSlice';
 import {navigationTheme} from '../theme';
 import {BackgroundTasks} from './BackgroundTasks';
@@ -20,7 +21,10 @@ function selectSessionStage(state) {
   if (!selectUserId(state)) {
     return 'signedOut';
   }
-  return selectProfile(state) ? 'signedIn' : 'awaitingProfile';
+  // With both on the phone, a report can be written even if the connection drops at once.
+  return selectProfile(state) && selectAreCategoriesLoaded(state)
+    ? 'signedIn'
+    : 'awaitingProfile';
 }
 
 /** A removed screen stays mounted during its exit transition, when its session no longer exists. */

@@ -46,7 +46,7 @@ export function CategoriesStep({
         {categories.length === 0 && (
           <Banner
             icon="cloud-download-outline"
-            message={t('report.categories.notLoaded')}
+            message={t('report.categories.none')}
           />
         )}
         <CategoryGrid
