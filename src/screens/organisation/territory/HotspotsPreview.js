@@ -11,16 +11,29 @@ import {Touchable} from '../../../components/Touchable';
 import {useQueryState} from '../../../hooks/useQueryState';
 import {useGetAreaSummaryQuery} from '../../../store/mapApi';
 import {colors, radii, spacing} from '../../../theme';
+import {getLongitudeSpan} from '../../../utils/boundingBoxes';
 import {
   createClusterIndex,
   getClusters,
+  TILE_SIZE,
 } from '../../../utils/geoSearch/clusters';
 import {EMPTY_SUMMARY} from '../../../utils/geoSearch/summaries';
+import {getTerritoryAspectRatio} from '../../../utils/territoryGeometry';
 
 const MAX_HOTSPOT_COUNT = 8;
 
-// Clustering starts at street level and merges until MAX_HOTSPOT_COUNT remain.
-const MAX_ZOOM = 16;
+// The most room, in points, that the territory has in the preview.
+const OUTLINE_WIDTH = 280;
+const OUTLINE_HEIGHT = 160;
+
+function getPreviewZoom(territoryBBox) {
+  const width = Math.min(
+    OUTLINE_WIDTH,
+    OUTLINE_HEIGHT * getTerritoryAspectRatio(territoryBBox),
+  );
+  const worldWidth = (width * 360) / getLongitudeSpan(territoryBBox);
+  return Math.round(Math.log2(worldWidth / TILE_SIZE));
+}
 
 /** Shows where uncleaned trash gathers, whatever its date, and opens the full map. */
 export function HotspotsPreview({territoryBBox}) {
@@ -34,7 +47,7 @@ export function HotspotsPreview({territoryBBox}) {
     () =>
       getClusters(createClusterIndex(summary), {
         box: territoryBBox,
-        zoom: MAX_ZOOM,
+        zoom: getPreviewZoom(territoryBBox),
         maxCount: MAX_HOTSPOT_COUNT,
       }),
     [summary, territoryBBox],

@@ -1,0 +1,226 @@
+import {
+  createBin,
+  createOrganisationMember,
+  inviteColleague,
+} from '../../../__tests__/support/organisations';
+import {DEMO_ACCOUNTS, DEMO_REPORT_IDS} from '../../seed/demoAccounts';
+import {DEMO_BIN_IDS, DEMO_INCIDENT_IDS} from '../../seed/demoOrganisationIds';
+
+// Lyon, where the demo data has nothing.
+const EMPTY_TERRITORY_BBOX = [4.77, 45.72, 4.91, 45.79];
+
+const CITIZEN = {account: DEMO_ACCOUNTS.citizen, route: 'Organisation'};
+const APPLICANT = {account: DEMO_ACCOUNTS.applicant, route: 'Organisation'};
+const MEMBER = {account: DEMO_ACCOUNTS.authority, route: 'Organisation'};
+
+/** Returns the scenario fields of a new organisation, which addData(member) can fill. */
+function defineOrganisation(fields, addData) {
+  return {
+    route: 'Organisation',
+    async prepare() {
+      const account = await createOrganisationMember({
+        name: 'Confluence District',
+        territoryBBox: EMPTY_TERRITORY_BBOX,
+        ...fields,
+      });
+      await addData?.(account);
+      return {account};
+    },
+  };
+}
+
+/** Returns steps that press each `[role, name]` in turn. */
+function pressEach(...controls) {
+  return async ({press}) => {
+    for (const control of controls) {
+      await press(...control);
+    }
+  };
+}
+
+const BINS_TAB = ['tab', 'organisation.tabs.bins'];
+const INCIDENTS_TAB = ['tab', 'organisation.tabs.incidents'];
+const TERRITORY_TAB = ['tab', 'organisation.tabs.territory'];
+const MAP_SEGMENT = ['radio', 'organisation.bins.map'];
+// The button's name holds a date range in every language.
+const PERIOD_BUTTON = ['button', / – /];
+
+function defineTerritoryState(name, device, fields) {
+  return {
+    name: `territory-${name}`,
+    ...MEMBER,
+    ...fields,
+    async steps({press, setDevice}) {
+      await setDevice(device);
+      await press(...TERRITORY_TAB);
+    },
+  };
+}
+
+const applicationScenarios = [
+  {name: 'intro', ...CITIZEN, isMain: true},
+  {
+    name: 'join-refused',
+    ...CITIZEN,
+    async steps({press, fill}) {
+      await press('button', 'organisation.join.title');
+      await fill('organisation.join.code', 'K7M2Q-X9PRT');
+      await press('button', 'organisation.join.submit');
+    },
+  },
+  {
+    name: 'apply-invalid',
+    ...CITIZEN,
+    route: 'OrganisationApplication',
+    steps: pressEach(['button', 'organisation.application.submit']),
+  },
+  {
+    name: 'apply-frame',
+    ...CITIZEN,
+    route: 'OrganisationApplication',
+    isMain: true,
+    steps: pressEach(['button', 'organisation.tabs.territory']),
+  },
+  {name: 'pending', ...APPLICANT},
+  {name: 'pending-bins', ...APPLICANT, steps: pressEach(BINS_TAB)},
+  {
+    name: 'rejected',
+    ...defineOrganisation({
+      status: 'rejected',
+      statusReason:
+        'The territory covers the whole city. Frame only your district.',
+    }),
+  },
+  {
+    name: 'rejected-edit',
+    ...defineOrganisation({
+      status: 'rejected',
+      statusReason: 'Use the full legal name.',
+    }),
+    steps: pressEach(['button', 'organisation.application.edit']),
+  },
+  {
+    name: 'revoked',
+    ...defineOrganisation({
+      status: 'revoked',
+      statusReason: 'The waste contract has ended.',
+    }),
+  },
+];
+
+const listScenarios = [
+  {name: 'reports', ...MEMBER, isMain: true},
+  {name: 'reports-empty', ...defineOrganisation()},
+  {
+    name: 'reports-offline',
+    ...MEMBER,
+    steps: ({setDevice}) => setDevice({isOnline: false}),
+  },
+  {name: 'bins', ...MEMBER, isMain: true, steps: pressEach(BINS_TAB)},
+  {name: 'bins-empty', ...defineOrganisation(), steps: pressEach(BINS_TAB)},
+  {name: 'bins-map', ...MEMBER, steps: pressEach(BINS_TAB, MAP_SEGMENT)},
+  {
+    name: 'bins-cluster',
+    ...defineOrganisation({}, async member => {
+      for (const id of ['glass', 'paper', 'metal']) {
+        await createBin(member, {lat: 45.76, lon: 4.84, categoryIds: [id]});
+      }
+    }),
+    steps: pressEach(BINS_TAB, MAP_SEGMENT, ['button', '3 bins']),
+  },
+  {name: 'incidents', ...MEMBER, steps: pressEach(INCIDENTS_TAB)},
+  {
+    name: 'incidents-closed',
+    ...MEMBER,
+    steps: pressEach(INCIDENTS_TAB, ['radio', 'map.incidents.statuses.closed']),
+  },
+  {
+    name: 'incidents-empty',
+    ...defineOrganisation(),
+    steps: pressEach(INCIDENTS_TAB),
+  },
+  {
+    name: 'members',
+    ...defineOrganisation({}, async member => {
+      await inviteColleague(member, 'Elise T.');
+      await inviteColleague(member, 'Karim Z.');
+      await member.call('createInvitation');
+    }),
+    route: 'OrganisationMembers',
+  },
+  {
+    name: 'members-leave',
+    ...MEMBER,
+    route: 'OrganisationMembers',
+    steps: pressEach(['button', 'organisation.leave.label']),
+  },
+];
+
+const formScenarios = [
+  {name: 'bin-new', ...MEMBER, route: 'BinForm'},
+  {
+    name: 'bin-invalid',
+    ...MEMBER,
+    route: 'BinForm',
+    device: {permissions: {location: 'denied'}},
+    steps: pressEach(['button', 'common.save']),
+  },
+  {
+    name: 'bin-edit',
+    ...MEMBER,
+    route: 'BinForm',
+    params: {binId: DEMO_BIN_IDS.collectionPoint},
+    steps: pressEach(['switch', /^In service/]),
+  },
+  {
+    name: 'incident-new',
+    ...MEMBER,
+    route: 'IncidentForm',
+    params: {reportId: DEMO_REPORT_IDS.distant},
+  },
+  {
+    name: 'incident-edit',
+    ...MEMBER,
+    route: 'IncidentForm',
+    params: {incidentId: DEMO_INCIDENT_IDS.toxic},
+  },
+];
+
+const territoryScenarios = [
+  {name: 'territory', ...MEMBER, isMain: true, steps: pressEach(TERRITORY_TAB)},
+  {
+    name: 'territory-empty',
+    ...defineOrganisation(),
+    steps: pressEach(TERRITORY_TAB),
+  },
+  {
+    name: 'territory-presets',
+    ...MEMBER,
+    steps: pressEach(TERRITORY_TAB, PERIOD_BUTTON),
+  },
+  {
+    name: 'territory-calendar',
+    ...MEMBER,
+    isMain: true,
+    steps: pressEach(TERRITORY_TAB, PERIOD_BUTTON, [
+      'radio',
+      'organisation.dates.presets.custom',
+    ]),
+  },
+  {
+    name: 'territory-export',
+    ...MEMBER,
+    steps: pressEach(TERRITORY_TAB, ['button', 'organisation.export.open']),
+  },
+  {name: 'territory-hotspots', ...MEMBER, route: 'TerritoryHotspots'},
+  defineTerritoryState('slow', {serverState: 'stalled'}, {isSlow: true}),
+  defineTerritoryState('error', {serverState: 'failing'}),
+  defineTerritoryState('offline', {isOnline: false}),
+];
+
+export const scenarios = [
+  ...applicationScenarios,
+  ...listScenarios,
+  ...formScenarios,
+  ...territoryScenarios,
+];
