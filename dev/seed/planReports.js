@@ -68,7 +68,7 @@ function planCleanup(random, {reporter, centre, reportedAt}, now) {
   if (isRecent && random.getBoolean(isInParis ? 0.58 : 0.2)) {
     return {};
   }
-  const isOwnCleanup = !isInParis || random.getBoolean(isRecent ? 0.1 : 0.6);
+  const isOwnCleanup = !isInParis || random.getBoolean(isRecent ? 0.1 : 0.8);
   const delayMs = random.getNumber(0.1, 0.9) * Math.min(ageMs, DAY_MS);
   return {
     cleaner: isOwnCleanup ? reporter : random.pickItem(PARIS_CLEANERS),
