@@ -4,6 +4,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {AppText} from '../../components/AppText';
 import {ProgressBar} from '../../components/ProgressBar';
 import {TextButton} from '../../components/TextButton';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useFormatters} from '../../hooks/useFormatters';
 import {translateError} from '../../i18n/translateError';
 import {selectIsOnline} from '../../store/deviceSlice';
@@ -22,6 +23,7 @@ export function QueueItemFooter({item}) {
   const {formatTime} = useFormatters();
   const isOnline = useSelector(selectIsOnline);
   const status = useSelector(state => selectQueueStatus(state, item.reportId));
+  useAnnouncement(item.isFailed && translateError(t, item.error));
 
   if (status === 'uploading') {
     return (

@@ -1,41 +1,52 @@
 // The app's own queries for My Contributions, under the real rules.
-import {Timestamp} from 'firebase/firestore';
+import {DEMO_POSITION} from '../../dev/seed/demoAccounts';
+import {firestore} from '../../functions/src/core/firebase';
 import {
   CONTRIBUTIONS_PAGE_SIZE,
   fetchContribution,
   fetchContributionsPage,
 } from '../../src/services/firebase/contributions';
-import {setUpRules} from '../support/rules';
+import {createTestServices} from '../support/createTestServices';
+import {resetEmulators} from '../support/emulators';
+import {createAuthUser} from '../support/users';
 
-const {seedDocument, signIn} = setUpRules();
 const BY_DATE = {status: null, sortKey: 'date'};
+
+let user, firebase;
+
+beforeAll(resetEmulators);
+beforeEach(async () => {
+  user = await createAuthUser();
+  ({firebase} = await createTestServices({user}));
+});
 
 /** Stores one contribution for each of fieldsList, newest first; its report id is its index. */
 async function seedContributions(fieldsList) {
-  await Promise.all(
-    fieldsList.flatMap(
-      ({status = 'uncleaned', categoryIds = ['plastic']}, index) => [
-        seedDocument(`reports/${index}`, {status, categoryIds}),
-        seedDocument(`contributions/maya_${index}`, {
-          userId: 'maya',
-          reportId: String(index),
-          status,
-          categoryIds,
-          activityAt: Timestamp.fromMillis(1_800_000_000_000 - index),
-        }),
-      ],
-    ),
-  );
+  const batch = firestore.batch();
+  fieldsList.forEach((overrides, index) => {
+    const fields = {
+      status: 'uncleaned',
+      categoryIds: ['plastic'],
+      ...overrides,
+    };
+    batch.set(firestore.doc(`reports/${index}`), {...fields, ...DEMO_POSITION});
+    batch.set(firestore.doc(`contributions/${user.id}_${index}`), {
+      ...fields,
+      userId: user.id,
+      reportId: String(index),
+      activityAt: new Date(1_800_000_000_000 - index),
+    });
+  });
+  await batch.commit();
 }
 
-async function readPages(selection, readerId = 'maya') {
-  const firebase = {firestore: await signIn(readerId)};
+async function readPages(selection, userId = user.id) {
   const pages = [];
   let cursor = null;
   do {
     const page = await fetchContributionsPage(
       firebase,
-      'maya',
+      userId,
       selection,
       cursor,
     );
@@ -100,7 +111,5 @@ test("another user's pages are denied", async () => {
 });
 
 test('a contribution that the user does not have reads as null', async () => {
-  const firebase = {firestore: await signIn('maya')};
-
-  expect(await fetchContribution(firebase, 'maya', 'unknown')).toBeNull();
+  expect(await fetchContribution(firebase, user.id, 'unknown')).toBeNull();
 });
