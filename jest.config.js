@@ -62,6 +62,7 @@ const appProject = {
   ],
   setupFilesAfterEnv: [
     '<rootDir>/__tests__/support/jest/onTestFinished.js',
+    '<rootDir>/__tests__/support/jest/appTimers.js',
     '<rootDir>/__tests__/support/jest/failOnConsoleOutput.js',
   ],
 };

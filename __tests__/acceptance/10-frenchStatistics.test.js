@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {pressButton, pressControl} from '../support/controls';
+import {openMenuItem} from '../support/controls';
 import {resetEmulators} from '../support/emulators';
 import {renderApp} from '../support/renderApp';
 import {createReport} from '../support/reports';
@@ -12,8 +12,7 @@ test('acceptance 10: Statistics shows category labels in French', async () => {
   await createReport(user, {categoryIds: ['plastic', 'glass']});
   await renderApp({user});
 
-  await pressButton('Ouvrir le menu');
-  await pressControl('menuitem', 'Statistiques');
+  await openMenuItem('Statistiques', 'Ouvrir le menu');
 
   expect(await screen.findByLabelText(/^Plastique · 50/)).toHaveTextContent(
     /Plastique/,

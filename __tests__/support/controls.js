@@ -13,7 +13,10 @@ export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-export async function openMenuItem(name) {
-  await pressButton(/^Open menu/);
-  await pressControl('menuitem', name);
+export async function openMenuItem(name, menuButtonName = /^Open menu/) {
+  await pressButton(menuButtonName);
+  // Reanimated reveals the drawer outside React, so in Jest its props always say hidden.
+  fireEvent.press(
+    await screen.findByRole('menuitem', {name, includeHiddenElements: true}),
+  );
 }

@@ -5,8 +5,8 @@ import {App} from '../../src/App';
 import {navigationRef} from '../../src/navigation/navigationRef';
 import {createTestServices} from './createTestServices';
 import {expectAccessibleControls} from './expectAccessibleControls';
+import {cancelAppTimers} from './jest/appTimers';
 import {onTestFinished} from './jest/onTestFinished';
-import {trackAppTimers} from './trackAppTimers';
 import {waitUntil} from './waitUntil';
 
 // With an empty Jest cache, the first launch compiles the libraries.
@@ -36,7 +36,7 @@ export async function renderApp({
   services: overrides,
 } = {}) {
   allowUpdatesOutsideAct();
-  const cancelAppTimers = trackAppTimers();
+  onTestFinished(cancelAppTimers);
   const services = await createTestServices({user, overrides});
   const setDevice = changes => act(() => applyDeviceState(services, changes));
   const navigate = (...destination) => act(() => openRoute(...destination));

@@ -6,6 +6,8 @@ const PROJECT_DIRECTORY = path.join(__dirname, '../../..');
 const APP_DIRECTORIES = [
   'src',
   'functions/domain',
+  'node_modules/@firebase/auth',
+  'node_modules/@firebase/functions',
   ...Object.keys(packageJson.dependencies).map(name => `node_modules/${name}`),
 ].map(directory => path.join(PROJECT_DIRECTORY, directory, path.sep));
 

@@ -34,7 +34,7 @@ export async function createBrowserFileSystem() {
   return {
     async savePhoto(sourceUri, fileName) {
       const blob = await readFile(sourceUri);
-      await photoCache.put(`/${fileName}`, new Response(blob));
+      await photoCache.put(`/${fileName}`, new window.Response(blob));
       photoUris.set(fileName, URL.createObjectURL(blob));
     },
     getPhotoUri: fileName => photoUris.get(fileName) ?? `missing:${fileName}`,
