@@ -67,7 +67,9 @@ module.exports = [
   },
   {
     files: ['*.js', '{functions,dev,scripts,benchmarks,__tests__}/**'],
-    languageOptions: {globals: {Buffer: false, performance: false}},
+    languageOptions: {
+      globals: {__filename: false, Buffer: false, performance: false},
+    },
   },
   {
     files: ['__tests__/**'],
