@@ -1,4 +1,4 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {DEMO_POSITION} from '../../../dev/seed/demoAccounts';
 import {getRegionAround, toCoordinate} from '../../../src/utils/coordinates';
@@ -29,6 +29,12 @@ const getPinName = title => new RegExp(`^Pin · ${title}`);
 const findPin = title => screen.findByRole('button', {name: getPinName(title)});
 const queryPin = title => screen.queryByLabelText(getPinName(title));
 const getCircleCenter = () => screen.getByTestId('map-circle').props.center;
+
+function returnToForeground() {
+  AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+    listener('active'),
+  );
+}
 
 describe('search', () => {
   test('says so when nothing is nearby', async () => {
@@ -90,15 +96,7 @@ describe('search', () => {
         await pressButton('Back');
       },
     ],
-    [
-      'foreground',
-      () =>
-        act(() =>
-          AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-            listener('active'),
-          ),
-        ),
-    ],
+    ['foreground', returnToForeground],
   ])("shows another user's cleanup on %s", async (_, triggerRefresh) => {
     const report = await createReportAt(100, 'Bottles');
     AppState.addEventListener.mockClear();
