@@ -1,5 +1,11 @@
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      // Without a version, Babel copies its newer helpers into every module that needs them.
+      {enableBabelRuntime: '^7.25.0'},
+    ],
+  ],
   plugins: [
     // @formatjs/intl-pluralrules ships static class blocks.
     '@babel/plugin-transform-class-static-block',
