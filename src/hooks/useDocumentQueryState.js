@@ -7,10 +7,11 @@ const DISTINCTIVE_FIELDS = {
   reports: 'clientId',
   bins: 'active',
   incidents: 'severity',
+  contributions: 'isReporter',
 };
 
 /**
- * useQueryState for one report, bin or incident; `data` is null if it does not exist. Until the
+ * useQueryState for one document; `data` is null if it does not exist. Until the
  * server answers, `data` is the newest copy that any screen has loaded.
  */
 export function useDocumentQueryState(result, collectionName, id) {

@@ -13,6 +13,7 @@ export function AroundMeScreen() {
   const insets = useSafeAreaInsets();
   const [listedLayer, setListedLayer] = useState(null);
   const aroundMe = useAroundMe(listedLayer);
+  const isListOpen = listedLayer !== null && aroundMe.origin !== null;
   const toolbarTop = insets.top + spacing.sm;
   const contentTop = toolbarTop + sizes.touchTarget + spacing.md;
 
@@ -20,7 +21,7 @@ export function AroundMeScreen() {
   return (
     <View style={styles.screen}>
       <SearchToolbar style={[styles.toolbar, {top: toolbarTop}]} />
-      <View aria-hidden={listedLayer !== null} style={styles.mapView}>
+      <View aria-hidden={isListOpen} style={styles.mapView}>
         <NearestPanel
           aroundMe={aroundMe}
           onOpenList={() => setListedLayer('reports')}
@@ -33,7 +34,7 @@ export function AroundMeScreen() {
           />
         </View>
       </View>
-      {listedLayer && (
+      {isListOpen && (
         <NearbyListPanel
           aroundMe={aroundMe}
           layer={listedLayer}
@@ -52,5 +53,5 @@ const styles = StyleSheet.create({
   // The map continues behind the panel's rounded corners.
   mapFrame: {flex: 1, marginBottom: -radii.sheet},
   controls: {position: 'absolute', start: 0, end: 0, bottom: radii.sheet},
-  list: {position: 'absolute', start: 0, end: 0, bottom: 0},
+  list: {position: 'absolute', start: 0, end: 0, bottom: 0, zIndex: 1},
 });

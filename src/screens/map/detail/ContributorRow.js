@@ -5,7 +5,7 @@ import {AppText} from '../../../components/AppText';
 import {Avatar} from '../../../components/Avatar';
 import {TextButton} from '../../../components/TextButton';
 import {useDisplayName} from '../../../hooks/useDisplayName';
-import {selectUserId} from '../../../store/sessionSlice';
+import {selectProfile} from '../../../store/sessionSlice';
 import {colors, sizes, spacing} from '../../../theme';
 
 /** The reporter or the cleaner of reportId. A null userId is anonymous and cannot be messaged. */
@@ -17,8 +17,10 @@ export function ContributorRow({
   messageLabel,
 }) {
   const navigation = useNavigation();
-  const name = useDisplayName(userId);
-  const isOwnRow = useSelector(selectUserId) === userId;
+  const profile = useSelector(selectProfile);
+  const isOwnRow = userId === profile?.id;
+  const otherName = useDisplayName(isOwnRow ? null : userId);
+  const name = isOwnRow ? profile.displayName : otherName;
 
   return (
     <View style={styles.row}>

@@ -26,9 +26,15 @@ export function LocationCard({position, children}) {
 
 const styles = StyleSheet.create({
   card: {
+    flexGrow: 1,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
-  map: {height: 220, backgroundColor: colors.mapLand, pointerEvents: 'none'},
+  map: {
+    flexGrow: 1,
+    minHeight: 220,
+    backgroundColor: colors.mapLand,
+    pointerEvents: 'none',
+  },
 });

@@ -10,6 +10,7 @@ import {ReportAbuseSheet} from '../../../components/ReportAbuseSheet';
 import {RowGroup} from '../../../components/RowGroup';
 import {Screen} from '../../../components/Screen';
 import {ScrollContent} from '../../../components/ScrollContent';
+import {useIsReporter} from '../../../hooks/useIsReporter';
 import {applyOpacity, colors, spacing} from '../../../theme';
 import {CleanupFooter} from './CleanupFooter';
 import {DistanceRow} from './DistanceRow';
@@ -19,7 +20,6 @@ import {PhotoPager} from './PhotoPager';
 import {ReportMenu} from './ReportMenu';
 import {ReportNotices} from './ReportNotices';
 import {ReportSummary} from './ReportSummary';
-import {useIsReporter} from './useIsReporter';
 
 /** Trash Detail for a report that exists, on the server or in the user's queue. */
 export function ReportDetail({report, query}) {
@@ -41,8 +41,8 @@ export function ReportDetail({report, query}) {
         !isCleaned && <CleanupFooter report={report} isReporter={isReporter} />
       }>
       <View style={styles.header}>
-        <View style={[styles.statusBarScrim, {height: insets.top}]} />
-        <View style={styles.buttons}>
+        <View style={styles.statusBarScrim} />
+        <View style={[styles.buttons, {marginTop: insets.top}]}>
           <IconButton
             isFloating
             icon="arrow-left"
@@ -97,7 +97,11 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   // Keeps the light status bar readable over a bright photo.
-  statusBarScrim: {backgroundColor: applyOpacity(colors.overlay, 0.4)},
+  statusBarScrim: {
+    height: 1,
+    marginTop: -1,
+    boxShadow: `0 0 48px 48px ${applyOpacity(colors.overlay, 0.6)}`,
+  },
   buttons: {
     flexDirection: 'row',
     justifyContent: 'space-between',

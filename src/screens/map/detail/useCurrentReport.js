@@ -1,6 +1,7 @@
 import {useSelector} from 'react-redux';
 import {useReport} from '../../../hooks/useReport';
 import {
+  isOwnSubmission,
   selectLatestItems,
   selectRemovedReportIds,
   toLocalReport,
@@ -12,16 +13,13 @@ function getAuthorId({userId, isNameHidden}) {
 
 /** Returns `report`, which may be null or undefined, with the effect of the user's queue item for it. */
 function applyQueueItem(report, item) {
-  const localReport = toLocalReport(item);
-  const isOwnSubmission =
-    localReport.status !== 'uncleaned' || localReport.acceptedAt !== null;
-  if (!report && !isOwnSubmission) {
+  if (!report && !isOwnSubmission(item)) {
     return report;
   }
 
-  const currentReport = {
-    ...(report ?? {...localReport, reporterId: getAuthorId(item)}),
-    isOwnSubmission,
+  const currentReport = report ?? {
+    ...toLocalReport(item),
+    reporterId: getAuthorId(item),
   };
   if (item.isDeleted && !item.isFailed) {
     return {...currentReport, status: 'removed'};

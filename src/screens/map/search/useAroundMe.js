@@ -13,6 +13,8 @@ import {useSearchCenter} from './useSearchCenter';
 import {useStablePosition} from './useStablePosition';
 import {useViewportLayer} from './useViewportLayer';
 
+const CIRCLE_MARGIN_SCALE = 1.1;
+
 // Below this fraction of the search radius, the viewport has a finer grid than the circle.
 const DETAIL_RADIUS_FRACTION = 0.6;
 
@@ -25,11 +27,13 @@ export function useAroundMe(listedLayer) {
   const {center, origin, isAwaitingFix, setChosenCenter} =
     useSearchCenter(location);
 
+  const getCircleRegion = position =>
+    getRegionAround(position, radiusMeters * CIRCLE_MARGIN_SCALE);
   // A short walk moves the circle and leaves the camera where the user put it.
   const cameraCenter = useStablePosition(center, radiusMeters / 2);
   const viewport = useMapViewport(
     cameraCenter
-      ? getRegionAround(cameraCenter, radiusMeters)
+      ? getCircleRegion(cameraCenter)
       : getCountryRegion(countryCode),
   );
 
@@ -61,7 +65,7 @@ export function useAroundMe(listedLayer) {
 
   function recenter() {
     setChosenCenter(null);
-    viewport.moveTo(getRegionAround(location.position, radiusMeters));
+    viewport.moveTo(getCircleRegion(location.position));
   }
 
   return {

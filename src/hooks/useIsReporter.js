@@ -1,0 +1,26 @@
+import {useSelector} from 'react-redux';
+import {useGetContributionQuery} from '../store/contributionsApi';
+import {selectReportDelivery} from '../store/queue';
+import {selectUserId} from '../store/sessionSlice';
+import {useDocumentQueryState} from './useDocumentQueryState';
+
+/** An anonymous report names nobody, so only the user's queue or contribution can tell. */
+export function useIsReporter(report) {
+  const userId = useSelector(selectUserId);
+  const isSentFromQueue = useSelector(state =>
+    Boolean(selectReportDelivery(state, report.id)),
+  );
+  const {data: contribution} = useDocumentQueryState(
+    useGetContributionQuery(report.id, {
+      skip: isSentFromQueue || Boolean(report.reporterId),
+    }),
+    'contributions',
+    `${userId}_${report.id}`,
+  );
+
+  return (
+    isSentFromQueue ||
+    report.reporterId === userId ||
+    contribution?.isReporter === true
+  );
+}
