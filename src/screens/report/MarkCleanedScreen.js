@@ -7,9 +7,9 @@ import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useIsReporter} from '../../hooks/useIsReporter';
 import {useOpenIncidents} from '../../hooks/useOpenIncidents';
 import {usePosition} from '../../hooks/usePosition';
-import {useGetContributionQuery} from '../../store/contributionsApi';
 import {enqueueCleanup} from '../../store/queue';
 import {selectProfile} from '../../store/sessionSlice';
 import {CleanupPositionBanner} from './CleanupPositionBanner';
@@ -30,15 +30,12 @@ export function MarkCleanedScreen({navigation, route}) {
   const profile = useSelector(selectProfile);
   const location = usePosition();
   const incidents = useOpenIncidents(report.id);
-  const {currentData: contribution} = useGetContributionQuery(report.id);
+  const isReporter = useIsReporter(report);
   const [isSafetyConfirmed, setIsSafetyConfirmed] = useState(false);
   const [photoFileName, setPhotoFileName] = useState(null);
   const [isNameHidden, setIsNameHidden] = useNameVisibility();
   const photoPicker = usePhotoPicker({maxCount: 1, onPhoto: setPhotoFileName});
 
-  // A report with a hidden name has no reporterId, but its reporter has a contribution.
-  const isReporter =
-    report.reporterId === profile.id || contribution?.isReporter === true;
   const isReportAnonymous = report.isNameHidden ?? report.reporterId === null;
   const isUnsafe =
     report.isHazardous ||
