@@ -108,3 +108,8 @@ body > [style*='safe-area-inset-top'] {
 textarea {
   field-sizing: content;
 }
+
+/* Leaflet raises every svg in the map, which would cover the icon of a pin. */
+.leaflet-map-pane .leaflet-marker-pane svg {
+  z-index: auto;
+}
