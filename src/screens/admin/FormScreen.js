@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/Screen';
@@ -10,6 +11,7 @@ import {useSnackbar} from '../../hooks/useSnackbar';
 /** An editor with a Save button. It closes once onSave(values) resolves, then calls onClosed. */
 export function FormScreen({title, form, onSave, onClosed, children}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const {isDirty} = useFormState({control: form.control});
   const closeScreen = useDiscardGuard(isDirty);
@@ -17,8 +19,11 @@ export function FormScreen({title, form, onSave, onClosed, children}) {
   const action = useAsyncAction(async values => {
     await onSave(values);
     showSnackbar(t('admin.saved'));
-    closeScreen();
-    onClosed?.();
+    // The user may have left during the request.
+    if (navigation.isFocused()) {
+      closeScreen();
+      onClosed?.();
+    }
   });
 
   return (

@@ -17,23 +17,24 @@ export function RefusalSheet({isVisible, onDismiss, orgId, status}) {
   const showSnackbar = useSnackbar();
   const {control, handleSubmit} = useForm({defaultValues: {reason: ''}});
   const [reviewOrganisation] = useReviewOrganisationMutation();
+  const title = t(`admin.organisations.refusals.${status}`);
 
   const action = useAsyncAction(async ({reason}) => {
     await reviewOrganisation({orgId, status, reason}).unwrap();
     onDismiss();
-    showSnackbar(t('admin.moderation.applied'));
+    showSnackbar(t(`organisation.statuses.${status}`));
   });
 
   return (
     <Sheet
       isVisible={isVisible}
       onDismiss={onDismiss}
-      title={t(`admin.organisations.refusals.${status}`)}
+      title={title}
       footer={
         <SubmitButton
           action={action}
           variant="danger"
-          label={t('admin.moderation.apply')}
+          label={title}
           onPress={handleSubmit(action.run)}
         />
       }>
