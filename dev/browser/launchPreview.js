@@ -2,6 +2,7 @@ import {chromium} from 'playwright-core';
 import {getTestPortOffset} from '../emulators/settings';
 import {findExecutable} from '../findExecutable';
 import {startPreviewServer} from '../preview/startPreviewServer';
+import {createPagePool} from './createPagePool';
 import {openPhone} from './openPhone';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -28,7 +29,7 @@ function getChromiumPath() {
 }
 
 /** Builds the preview for the test emulators, serves it and starts Chromium. */
-export async function launchPreview() {
+export async function launchPreview({pixelRatio = 1} = {}) {
   const browser = await chromium.launch({
     executablePath: getChromiumPath(),
     args: CHROMIUM_ARGUMENTS,
@@ -42,9 +43,10 @@ export async function launchPreview() {
     await browser.close();
     throw error;
   });
+  const pagePool = createPagePool({browser, url: server.url, pixelRatio});
 
   return {
-    openPhone: options => openPhone({browser, url: server.url, ...options}),
+    openPhone: options => openPhone({pagePool, url: server.url, ...options}),
     async close() {
       server.stop();
       await browser.close();

@@ -22,13 +22,12 @@ function collectConsoleErrors(page, previewUrl) {
 
 /** Opens the app with empty storage. Its close() throws if the page logged an error. */
 export async function openPhone({
-  browser,
+  pagePool,
   url,
   device,
   language = 'en',
   fontScale = 1,
   screenSize = SCREEN_SIZES.standard,
-  pixelRatio = 1,
   hasFakeClock = false,
 }) {
   const settings = {
@@ -36,29 +35,21 @@ export async function openPhone({
     fontScale,
     isRightToLeft: language === 'ar',
   };
-  const localStorage = [
-    {name: PREVIEW_SETTINGS_KEY, value: JSON.stringify(settings)},
-  ];
-  const context = await browser.newContext({
-    viewport: screenSize,
-    deviceScaleFactor: pixelRatio,
-    reducedMotion: 'reduce',
-    storageState: {
-      cookies: [],
-      origins: [{origin: new URL(url).origin, localStorage}],
-    },
-  });
-  if (hasFakeClock) {
-    await context.clock.install();
-  }
-  const page = await context.newPage();
+  const {page, release} = await pagePool.acquirePage({hasFakeClock});
+  await page.setViewportSize(screenSize);
+  await page.evaluate(
+    entry => window.localStorage.setItem(...entry),
+    [PREVIEW_SETTINGS_KEY, JSON.stringify(settings)],
+  );
   const consoleErrors = collectConsoleErrors(page, url);
   const driver = createPhoneDriver(page, language);
 
   async function close() {
-    await context.close();
-    if (consoleErrors.length > 0) {
-      throw new Error(`Console errors:\n${consoleErrors.join('\n')}`);
+    // Leaving the app aborts its requests, which is not an error of the app.
+    const errorText = consoleErrors.join('\n');
+    await release();
+    if (errorText) {
+      throw new Error(`Console errors:\n${errorText}`);
     }
   }
 

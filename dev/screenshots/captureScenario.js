@@ -32,7 +32,6 @@ async function capturePreparedScenario(preview, scenario) {
     language,
     fontScale,
     screenSize,
-    pixelRatio: scenario.pixelRatio,
     hasFakeClock: isSlow,
   });
   try {

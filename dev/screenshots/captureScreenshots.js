@@ -13,8 +13,8 @@ import {writeContactSheets} from './writeContactSheets';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 
-async function captureAll(screenshots) {
-  const preview = await launchPreview();
+async function captureAll(screenshots, pixelRatio) {
+  const preview = await launchPreview({pixelRatio});
   const failedIds = [];
   for (const screenshot of screenshots) {
     const id = `${screenshot.feature}/${screenshot.name}`;
@@ -49,7 +49,6 @@ async function captureScreenshots() {
   });
   const screenshots = listScreenshots(patterns).map(item => ({
     ...item,
-    pixelRatio: values.retina ? 2 : 1,
     outputPath: path.join(OUTPUT_DIRECTORY, item.feature, `${item.name}.png`),
   }));
   if (screenshots.length === 0) {
@@ -64,7 +63,7 @@ async function captureScreenshots() {
       await resetEmulators();
       await seedDemoData();
     }
-    const failedIds = await captureAll(screenshots);
+    const failedIds = await captureAll(screenshots, values.retina ? 2 : 1);
     await writeFeatureSheets(screenshots);
     if (failedIds.length > 0) {
       console.error(`Failed: ${failedIds.join(', ')}`);
