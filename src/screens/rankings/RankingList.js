@@ -5,7 +5,7 @@ import {useSelector} from 'react-redux';
 import {PullToRefresh} from '../../components/PullToRefresh';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {selectProfile} from '../../store/sessionSlice';
-import {colors} from '../../theme';
+import {colors, spacing} from '../../theme';
 import {Podium, PODIUM_SIZE} from './Podium';
 import {RankingRow} from './RankingRow';
 
@@ -36,7 +36,7 @@ export function RankingList({ranking, rankingType, header, onRefresh}) {
       />
       <View
         testID="pinned-row"
-        style={[styles.pinnedRow, {marginBottom: bottomInset}]}>
+        style={[styles.pinnedRow, {marginBottom: bottomInset + spacing.sm}]}>
         <RankingRow
           entry={{
             rank: null,
