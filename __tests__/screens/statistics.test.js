@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {DAY_MS} from '@tidypin/domain';
+import {signOut} from 'firebase/auth';
 import {pressButton} from '../support/controls';
 import {resetEmulators} from '../support/emulators';
 import {renderApp} from '../support/renderApp';
@@ -85,6 +86,20 @@ describe('Dashboard', () => {
 
     expect(await screen.findByLabelText('Registered · 0')).toBeOnTheScreen();
   });
+});
+
+test('signs out while the Dashboard and Rankings are mounted', async () => {
+  await cleanReport(user, await createReport(user));
+  const {services, navigate} = await renderApp({user, route: 'Rankings'});
+  await screen.findByTestId('pinned-row');
+  navigate('Dashboard');
+  await screen.findByLabelText('Registered · 1');
+
+  await signOut(services.firebase.auth);
+
+  expect(
+    await screen.findByRole('button', {name: 'Sign in'}),
+  ).toBeOnTheScreen();
 });
 
 describe('Statistics', () => {

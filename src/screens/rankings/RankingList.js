@@ -1,11 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
 import {PullToRefresh} from '../../components/PullToRefresh';
-import {useBottomInset} from '../../hooks/useBottomInset';
-import {selectProfile} from '../../store/sessionSlice';
-import {colors, spacing} from '../../theme';
+import {PinnedRow} from './PinnedRow';
 import {Podium, PODIUM_SIZE} from './Podium';
 import {RankingRow} from './RankingRow';
 
@@ -15,9 +10,6 @@ function renderRow({item, index}) {
 
 export function RankingList({ranking, rankingType, header, onRefresh}) {
   const {entries, currentUserEntry} = ranking;
-  const {t} = useTranslation();
-  const profile = useSelector(selectProfile);
-  const bottomInset = useBottomInset();
 
   return (
     <>
@@ -34,29 +26,7 @@ export function RankingList({ranking, rankingType, header, onRefresh}) {
           </>
         }
       />
-      <View
-        testID="pinned-row"
-        style={[styles.pinnedRow, {marginBottom: bottomInset + spacing.sm}]}>
-        <RankingRow
-          entry={{
-            rank: null,
-            points: 0,
-            ...currentUserEntry,
-            userId: profile.id,
-            displayName: profile.displayName,
-          }}
-          hint={!currentUserEntry && t(`rankings.joinHints.${rankingType}`)}
-          isShaded
-        />
-      </View>
+      <PinnedRow entry={currentUserEntry} rankingType={rankingType} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  pinnedRow: {
-    borderTopWidth: 1,
-    borderBottomWidth: 1,
-    borderColor: colors.primary,
-  },
-});

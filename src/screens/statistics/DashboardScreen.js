@@ -1,19 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
-import {StatTiles} from '../../components/StatTiles';
 import {useQueryState} from '../../hooks/useQueryState';
-import {selectProfile} from '../../store/sessionSlice';
 import {useGetDashboardQuery} from '../../store/statisticsApi';
 import {LastSyncedCaption} from './LastSyncedCaption';
 import {MonthlyCard} from './MonthlyCard';
+import {OwnTotals} from './OwnTotals';
 import {WorldwideCard} from './WorldwideCard';
 
 export function DashboardScreen() {
   const {t} = useTranslation();
-  const profile = useSelector(selectProfile);
   const query = useQueryState(useGetDashboardQuery(), {cacheKey: 'dashboard'});
 
   return (
@@ -21,11 +18,7 @@ export function DashboardScreen() {
       <QueryView query={query} skeletonShape="panels">
         {({months, worldwide}) => (
           <ScrollContent onRefresh={query.refetch}>
-            <StatTiles
-              registeredCount={profile.registeredCount}
-              cleanedCount={profile.cleanedCount}
-              uncleanedCount={profile.uncleanedCount}
-            />
+            <OwnTotals />
             <MonthlyCard months={months} />
             <WorldwideCard {...worldwide} />
             <LastSyncedCaption query={query} />
