@@ -5,14 +5,14 @@ import {colors, radii, spacing} from '../theme';
 import {getTerritorySize} from '../utils/territoryGeometry';
 import {Chip} from './Chip';
 
-/** The territory's width and height, in the corner of a map. */
+/** The territory's width and height, at the top of a map. */
 export function TerritorySize({territoryBBox}) {
   const {t} = useTranslation();
   const {formatDistance} = useFormatters();
   const {widthMeters, heightMeters} = getTerritorySize(territoryBBox);
 
   return (
-    <View style={styles.corner}>
+    <View style={styles.label}>
       <Chip
         icon="vector-square"
         color={colors.text}
@@ -26,10 +26,10 @@ export function TerritorySize({territoryBBox}) {
 }
 
 const styles = StyleSheet.create({
-  corner: {
+  label: {
     position: 'absolute',
     top: spacing.sm,
-    start: spacing.sm,
+    alignSelf: 'center',
     borderRadius: radii.card,
     backgroundColor: colors.overlay,
     pointerEvents: 'none',

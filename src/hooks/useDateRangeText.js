@@ -2,7 +2,9 @@ import {parseISO} from 'date-fns/parseISO';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from './useFormatters';
 
-/** Words `{startDate, endDate}` as "9 Dec 2026 – 8 Jan 2027", or returns '' without a startDate. */
+const NO_BREAK_SPACE = '\u00A0';
+
+/** Formats `{startDate, endDate}` as "9 Dec 2026 – 8 Jan 2027", or returns '' without a startDate. */
 export function useDateRangeText(dateRange) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
@@ -12,8 +14,10 @@ export function useDateRangeText(dateRange) {
     return '';
   }
   // parseISO returns local midnight; `new Date` would show the previous day west of Greenwich.
-  const start = formatDate(parseISO(startDate));
+  const formatDayId = dayId =>
+    formatDate(parseISO(dayId)).replaceAll(' ', NO_BREAK_SPACE);
+  const start = formatDayId(startDate);
   return endDate && endDate !== startDate
-    ? t('organisation.dates.range', {start, end: formatDate(parseISO(endDate))})
+    ? t('organisation.dates.range', {start, end: formatDayId(endDate)})
     : start;
 }

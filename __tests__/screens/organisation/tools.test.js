@@ -75,6 +75,19 @@ describe('bins', () => {
     ).toBeOnTheScreen();
   });
 
+  test('filters the list to bins that are out of service', async () => {
+    await createBin(member);
+    await createBin(member, {categoryIds: ['paper'], active: false});
+    await openTab('Bins');
+
+    await pressButton('Filter');
+    await pressControl('radio', 'Out of service');
+
+    await screen.findByText('1 bin');
+    expect(await screen.findByText('Paper')).toBeOnTheScreen();
+    expect(screen.queryByText('Glass')).toBeNull();
+  });
+
   test('deletes one of two bins that share a position on the map', async () => {
     await createBin(member);
     await createBin(member, {categoryIds: ['paper']});

@@ -117,6 +117,15 @@ const listScenarios = [
     steps: ({setDevice}) => setDevice({isOnline: false}),
   },
   {name: 'bins', ...MEMBER, isMain: true, steps: pressEach(BINS_TAB)},
+  {
+    name: 'bins-filtered',
+    ...MEMBER,
+    steps: pressEach(
+      BINS_TAB,
+      ['button', 'map.filter.title'],
+      ['radio', 'map.inactive'],
+    ),
+  },
   {name: 'bins-empty', ...defineOrganisation(), steps: pressEach(BINS_TAB)},
   {name: 'bins-map', ...MEMBER, steps: pressEach(BINS_TAB, MAP_SEGMENT)},
   {

@@ -13,11 +13,13 @@ import {RowGroup} from '../../../components/RowGroup';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {TerritoryMap} from '../../../components/TerritoryMap';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useServices} from '../../../hooks/useServices';
 import {colors, radii, spacing} from '../../../theme';
 import {LeaveButton} from '../members/LeaveButton';
 
 function StatusCard({status, statusReason}) {
   const {t} = useTranslation();
+  const {config} = useServices();
   const {icon, color} = ORGANISATION_STATUS_APPEARANCES[status];
 
   return (
@@ -37,6 +39,11 @@ function StatusCard({status, statusReason}) {
           </AppText>
           <AppText>{statusReason}</AppText>
         </View>
+      )}
+      {status === 'revoked' && (
+        <AppText selectable>
+          {t('organisation.application.appeal', {email: config.operatorEmail})}
+        </AppText>
       )}
     </Card>
   );

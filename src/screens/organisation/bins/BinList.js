@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {BinCard} from '../../../components/BinCard';
+import {OptionSheet} from '../../../components/OptionSheet';
 import {QueryList} from '../../../components/QueryList';
 import {TextButton} from '../../../components/TextButton';
 import {usePagedQueryState} from '../../../hooks/usePagedQueryState';
@@ -19,6 +20,7 @@ export function BinList({orgId, onSelect}) {
   const {t} = useTranslation();
   const getDistanceCaption = useDistanceCaption();
   const [isInactiveOnly, setIsInactiveOnly] = useState(false);
+  const [isFilterVisible, setIsFilterVisible] = useState(false);
   const filter = {orgId, isInactiveOnly};
   const listQuery = usePagedQueryState(
     useGetOrganisationBinsInfiniteQuery(filter),
@@ -39,13 +41,9 @@ export function BinList({orgId, onSelect}) {
               t('map.counts.bins', {count: countQuery.data})}
           </AppText>
           <TextButton
-            icon={isInactiveOnly ? 'filter-off-outline' : 'filter-outline'}
-            label={
-              isInactiveOnly
-                ? t('organisation.bins.showAll')
-                : t('map.inactive')
-            }
-            onPress={() => setIsInactiveOnly(!isInactiveOnly)}
+            icon={isInactiveOnly ? 'filter' : 'filter-outline'}
+            label={isInactiveOnly ? t('map.inactive') : t('map.filter.title')}
+            onPress={() => setIsFilterVisible(true)}
           />
         </View>
       )}
@@ -66,6 +64,17 @@ export function BinList({orgId, onSelect}) {
             onPress={() => onSelect(item)}
           />
         )}
+      />
+      <OptionSheet
+        isVisible={isFilterVisible}
+        onDismiss={() => setIsFilterVisible(false)}
+        title={t('map.filter.title')}
+        options={[
+          {value: false, label: t('map.filter.showAll')},
+          {value: true, label: t('map.inactive')},
+        ]}
+        value={isInactiveOnly}
+        onChange={setIsInactiveOnly}
       />
     </>
   );

@@ -52,11 +52,15 @@ export function HotspotsPreview({territoryBBox}) {
       }),
     [summary, territoryBBox],
   );
+  const title =
+    query.data && hotspots.length === 0
+      ? t('organisation.reports.emptyTitle')
+      : t('organisation.stats.hotspots');
 
   return (
     <>
       <Touchable
-        label={t('organisation.stats.hotspots')}
+        label={title}
         onPress={() => navigation.navigate('TerritoryHotspots')}
         style={styles.card}>
         <TerritoryMap
@@ -74,7 +78,7 @@ export function HotspotsPreview({territoryBBox}) {
         </TerritoryMap>
         <View style={styles.caption}>
           <AppText variant="label" style={styles.title}>
-            {t('organisation.stats.hotspots')}
+            {title}
           </AppText>
           {query.isFetching ? (
             <ActivityIndicator aria-hidden color={colors.primary} />
