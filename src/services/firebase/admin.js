@@ -1,9 +1,9 @@
 import {getCompetitionStatus} from '@tidypin/domain';
 import {collection, getCountFromServer, query, where} from 'firebase/firestore';
 import {fetchOpenFlagCount} from './abuseFlags';
-import {callFunction} from './callFunction';
 import {fetchCompetition} from './competitions';
 import {fetchPage} from './pages';
+import {fetchRankings} from './rankings';
 
 const RECENT_ENTRY_COUNT = 3;
 
@@ -44,7 +44,7 @@ export async function fetchAdminOverview(firebase) {
 }
 
 async function fetchWinners(firebase, competitionId, rankingType) {
-  const {entries} = await callFunction(firebase, 'getRankings', {
+  const {entries} = await fetchRankings(firebase, {
     rankingType,
     period: 'competition',
     competitionId,

@@ -27,23 +27,18 @@ export function AuditEntryRow({entry, isTimeRelative}) {
   const {action, details, createdAt} = entry;
   const {icon, color, getRoute} = AUDIT_ACTIONS[action] ?? UNKNOWN_ACTION;
   const route = getRoute?.(entry);
-
-  const lines = [
-    joinDetails(
-      subjectName,
-      details.reason && t(`admin.reasons.${details.reason}`),
-    ),
-    joinDetails(
-      entry.adminId && adminName && t('admin.audit.byAdmin', {name: adminName}),
-      isTimeRelative ? formatRelativeTime(createdAt) : formatTime(createdAt),
-    ),
-  ];
+  const actionText = t([`admin.audit.actions.${action}`, 'common.unknown']);
+  const description = joinDetails(
+    details.reason && t(`admin.reasons.${details.reason}`),
+    entry.adminId && adminName && t('admin.audit.byAdmin', {name: adminName}),
+    isTimeRelative ? formatRelativeTime(createdAt) : formatTime(createdAt),
+  );
 
   return (
     <ListRow
       start={<IconTile icon={icon} color={color} />}
-      title={t([`admin.audit.actions.${action}`, 'common.unknown'])}
-      description={lines.filter(Boolean).join('\n')}
+      title={joinDetails(actionText, subjectName)}
+      description={description}
       onPress={route ? () => navigation.navigate(...route) : undefined}
     />
   );

@@ -42,12 +42,12 @@ export function CompetitionDetailScreen({navigation, route}) {
         {winners && <WinnerList winners={winners} />}
         <SponsorList competition={competition} />
         {Boolean(prizes) && (
-          <Card title={t('admin.competitions.prizes')}>
+          <Card title={t('rankings.prizes')}>
             <AppText>{prizes}</AppText>
           </Card>
         )}
         {Boolean(rules) && (
-          <Card title={t('admin.competitions.rules')}>
+          <Card title={t('rankings.rules')}>
             <AppText>{rules}</AppText>
           </Card>
         )}
@@ -69,7 +69,7 @@ export function CompetitionDetailScreen({navigation, route}) {
 
   return (
     <Screen
-      title={t('admin.competitions.detailTitle')}
+      title={t('rankings.periods.competition')}
       headerEnd={
         competition && (
           <IconButton

@@ -66,7 +66,7 @@ export function CompetitionFormScreen({navigation, route}) {
       <FormTextField
         control={form.control}
         name="prizes"
-        label={t('admin.competitions.prizes')}
+        label={t('rankings.prizes')}
         hint={t('admin.competitions.optional')}
         maxLength={MAX_COMPETITION_PRIZES_LENGTH}
         multiline
@@ -74,7 +74,7 @@ export function CompetitionFormScreen({navigation, route}) {
       <FormTextField
         control={form.control}
         name="rules"
-        label={t('admin.competitions.rules')}
+        label={t('rankings.rules')}
         hint={t('admin.competitions.optional')}
         maxLength={MAX_COMPETITION_RULES_LENGTH}
         multiline

@@ -32,7 +32,7 @@ export function WinnerList({winners}) {
           title={displayName}
           description={joinDetails(
             t(`admin.competitions.winnerTitles.${rankingType}`),
-            t('admin.competitions.pointCount', {count: points}),
+            t('rankings.points', {count: points}),
           )}
           style={styles.row}
           end={
