@@ -31,6 +31,13 @@ function findDeliveredMessage(text) {
   return screen.findByLabelText(new RegExp(`^You · ${text} · \\d`));
 }
 
+function expectNoUnreadMessage() {
+  return waitFor(async () => {
+    const {conversation} = await readThread(maya, tomas);
+    expect(conversation.unread[maya.id]).toBe(0);
+  });
+}
+
 beforeEach(async () => {
   ({maya, tomas} = await createChatUsers());
 });
@@ -50,16 +57,23 @@ describe('chat list', () => {
     ).toBeOnTheScreen();
   });
 
+  test('drops the conversation of a deleted account', async () => {
+    await createMessage(tomas, maya);
+    await renderApp({user: maya, route: 'ChatList'});
+    await screen.findByText('Tomás R.');
+
+    await handleEraseAccount({userId: tomas.id, now: new Date()});
+
+    expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+  });
+
   test('opening a row clears its unread count', async () => {
     await createMessage(tomas, maya, {text: 'Hello'});
     await renderApp({user: maya, route: 'ChatList'});
 
     await pressButton(/^Tomás R\. · Unread messages: 1 · Hello/);
 
-    await waitFor(async () => {
-      const {conversation} = await readThread(maya, tomas);
-      expect(conversation.unread[maya.id]).toBe(0);
-    });
+    await expectNoUnreadMessage();
   });
 });
 
@@ -77,6 +91,15 @@ describe('conversation', () => {
 
     expect(await screen.findAllByText('5 Mar 2024')).toHaveLength(1);
     expect(screen.getAllByText('7 Mar 2024')).toHaveLength(1);
+  });
+
+  test('a message that arrives in the open thread does not stay unread', async () => {
+    await renderConversation();
+    await screen.findByText('Say hello');
+
+    await createMessage(tomas, maya);
+
+    await expectNoUnreadMessage();
   });
 
   test('counts the typed characters against the limit', async () => {
@@ -126,6 +149,23 @@ describe('conversation', () => {
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
     expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
+  });
+
+  test('keeps the typed text across a restart', async () => {
+    const {services, restartApp, navigate} = await renderConversation();
+    await fillField('Message', 'Running late');
+    await waitFor(() =>
+      expect(JSON.stringify(services.storage.getEntries())).toContain(
+        'Running late',
+      ),
+    );
+
+    await restartApp();
+    navigate('Conversation', {userId: tomas.id});
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue(
+      'Running late',
+    );
   });
 
   test('shows a message as sending until the server has it', async () => {

@@ -13,7 +13,7 @@ export function ChatListScreen({navigation}) {
   return (
     <Screen title={t('common.menu.chat')}>
       <QueryList
-        query={{...query, offlineMessage: t('chat.offline')}}
+        query={query}
         offlineTitle={t('chat.offline')}
         renderItem={renderRow}
         emptyState={{

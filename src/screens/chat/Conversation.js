@@ -56,7 +56,7 @@ export function Conversation({
         skeletonShape="bubbles">
         {messages =>
           messages.length === 0 ? (
-            <EmptyThread member={member} />
+            <EmptyThread member={member} isBlocked={blocking.isBlocked} />
           ) : (
             <MessageList
               ref={listRef}

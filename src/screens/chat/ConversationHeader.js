@@ -13,7 +13,7 @@ export function ConversationHeader({member, onOpenMenu}) {
   }
   return (
     <Header
-      title={member.name}
+      title={member.name || t('common.menu.chat')}
       titleStart={
         <View style={styles.avatar}>
           <Avatar name={member.name} size={36} />

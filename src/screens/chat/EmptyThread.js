@@ -1,9 +1,12 @@
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import {EmptyState} from '../../components/EmptyState';
+import {selectIsSuspended} from '../../store/selectIsSuspended';
 import {colors} from '../../theme';
 
-export function EmptyThread({member}) {
+export function EmptyThread({member, isBlocked}) {
   const {t} = useTranslation();
+  const isSuspended = useSelector(selectIsSuspended);
 
   if (member.isDeleted) {
     return (
@@ -12,6 +15,15 @@ export function EmptyThread({member}) {
         color={colors.textMuted}
         title={t('chat.thread.deletedTitle')}
         message={t('chat.thread.deletedMessage')}
+      />
+    );
+  }
+  if (isBlocked || isSuspended) {
+    return (
+      <EmptyState
+        icon="chat-outline"
+        color={colors.textMuted}
+        title={t('chat.thread.noMessages')}
       />
     );
   }

@@ -6,6 +6,7 @@ import {useSelector} from 'react-redux';
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {ReportCard} from '../../components/ReportCard';
+import {useCategories} from '../../hooks/useCategories';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useReport} from '../../hooks/useReport';
 import {selectLastPosition} from '../../store/deviceSlice';
@@ -14,6 +15,7 @@ import {colors, radii, spacing} from '../../theme';
 /** The report that a message links to, in its current state. `end` holds a control beside it. */
 export function ReportLinkCard({reportId, end, style}) {
   const {t} = useTranslation();
+  const {getCategories} = useCategories();
   const {formatDistance} = useFormatters();
   const navigation = useNavigation();
   const position = useSelector(selectLastPosition);
@@ -41,9 +43,11 @@ export function ReportLinkCard({reportId, end, style}) {
       </View>
     );
   }
+  // Only one category fits beside the status.
+  const [primaryCategory] = getCategories(report.categoryIds);
   return (
     <ReportCard
-      report={report}
+      report={{...report, categoryIds: [primaryCategory.id]}}
       status={report.status}
       caption={
         position &&

@@ -16,7 +16,8 @@ export function useConversations() {
   const isSlow = useIsSlow(isFetching, chat.attemptId);
 
   return {
-    data: chat.conversations,
+    // Offline, neither a row's name nor its thread could be loaded.
+    data: isOnline ? chat.conversations : undefined,
     error: chat.error,
     isOffline: !isOnline,
     isFetching,

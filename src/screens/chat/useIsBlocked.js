@@ -1,5 +1,8 @@
+import {useRefreshOnReturn} from '../../hooks/useRefreshOnReturn';
 import {useGetBlockQuery} from '../../store/chatApi';
 
 export function useIsBlocked(userId) {
-  return Boolean(useGetBlockQuery(userId).currentData);
+  const {currentData: block, isError, refetch} = useGetBlockQuery(userId);
+  useRefreshOnReturn(() => isError && refetch());
+  return Boolean(block);
 }

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {getNotificationId} from '@tidypin/domain';
-import {useCallback, useEffect, useEffectEvent} from 'react';
+import {useCallback, useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {useIsAppVisible} from '../../hooks/useIsAppVisible';
 import {useServices} from '../../hooks/useServices';
@@ -35,7 +35,7 @@ function useClearUnreadCount(conversationId, isVisible) {
   const canWrite = useSelector(
     state => selectIsOnline(state) && !selectIsSuspended(state),
   );
-  const [clearUnreadCount] = useClearUnreadCountMutation();
+  const [clearUnreadCount, {error}] = useClearUnreadCountMutation();
   const {data: conversation} = useSubscription(
     useCallback(
       (firebase, observer) =>
@@ -43,20 +43,16 @@ function useClearUnreadCount(conversationId, isVisible) {
       [conversationId],
     ),
   );
-  const lastMessageId = conversation?.lastMessage.id;
+  // A refused write restores the count, which would otherwise repeat the write without end.
+  const isRefused = error?.reason === 'permission-denied';
+  const shouldClear =
+    isVisible && canWrite && !isRefused && conversation?.unread[userId] > 0;
 
-  const clearNonZeroCount = useEffectEvent(() => {
-    if (conversation?.unread[userId] > 0) {
-      clearUnreadCount(conversationId);
-    }
-  });
-
-  // A refused write restores the count, so an effect that depended on the count would loop.
   useEffect(() => {
-    if (isVisible && canWrite) {
-      clearNonZeroCount();
+    if (shouldClear) {
+      clearUnreadCount(conversation.id);
     }
-  }, [isVisible, canWrite, lastMessageId]);
+  }, [clearUnreadCount, conversation, shouldClear]);
 }
 
 /** While the thread's messages are on screen, it has no unread count and no notification. */

@@ -14,7 +14,9 @@ export function AccountSummary({displayName}) {
       <Avatar name={displayName} size={52} color={colors.primary} />
       <View style={styles.texts}>
         <AppText variant="heading">{displayName}</AppText>
-        <AppText color={colors.textMuted}>{email}</AppText>
+        <AppText color={colors.textMuted} maxFontSizeMultiplier={1.6}>
+          {email}
+        </AppText>
       </View>
     </Card>
   );

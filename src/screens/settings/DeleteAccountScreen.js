@@ -35,7 +35,10 @@ export function DeleteAccountScreen() {
     const isConfirmed = await confirm({
       icon: 'delete-outline',
       title: t('settings.deletion.confirmTitle'),
-      message: t('settings.deletion.confirmMessage'),
+      // On a small screen the checkbox can be out of view, so the dialog repeats its effect.
+      message: values.shouldRemoveContent
+        ? t('settings.deletion.confirmContentRemoved')
+        : t('settings.deletion.confirmContentKept'),
       confirmLabel: t('settings.deletion.confirm'),
       isDestructive: true,
     });

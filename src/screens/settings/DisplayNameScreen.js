@@ -16,7 +16,7 @@ export function DisplayNameScreen() {
   const {t} = useTranslation();
   const profile = useSelector(selectProfile);
   const {control, handleSubmit, formState} = useForm({
-    defaultValues: {displayName: profile?.displayName},
+    defaultValues: {displayName: profile.displayName},
   });
   const closeScreen = useDiscardGuard(formState.isDirty);
   const [updateProfile] = useUpdateProfileMutation();

@@ -17,7 +17,10 @@ function ProgressBanner({recordCount, isComplete}) {
       title={
         isComplete ? t('settings.export.ready') : t('settings.export.running')
       }
-      message={t('settings.export.recordTotal', {total: recordCount})}
+      message={
+        recordCount > 0 &&
+        t('settings.export.recordTotal', {total: recordCount})
+      }
     />
   );
 }

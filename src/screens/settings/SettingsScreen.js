@@ -16,11 +16,6 @@ export function SettingsScreen() {
   const {t} = useTranslation();
   const profile = useSelector(selectProfile);
   const isOnline = useSelector(selectIsOnline);
-
-  // The screen stays mounted during the transition that follows a sign-out.
-  if (!profile) {
-    return null;
-  }
   const canSave = isOnline && !profile.isSuspended;
 
   return (
