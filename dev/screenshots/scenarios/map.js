@@ -56,7 +56,8 @@ export const scenarios = [
   {name: 'around-me-cached', device: {isOnline: false}},
   ...defineQueryStates({
     name: 'around-me',
-    steps: ({setDevice}) => setDevice({position: EMPTY_POSITION}),
+    prepare: prepareDenseCity,
+    steps: ({setDevice}) => setDevice({position: SHARED_POSITION}),
   }),
   {name: 'filter', steps: openFilter, isMain: true},
   {name: 'list', steps: openList, isMain: true},

@@ -35,7 +35,13 @@ const LAYER_MARKERS = {
       <IncidentMarker key={incident.id} incident={incident} onPress={onPress} />
     ),
     renderCluster: (key, props) => (
-      <TileMarker key={key} icon="alert" color={colors.warning} {...props} />
+      <TileMarker
+        key={key}
+        icon="alert"
+        color={colors.warning}
+        zIndex={4}
+        {...props}
+      />
     ),
   },
 };

@@ -47,12 +47,15 @@ export function useNearestResults(search, {lastResult, isPaused}) {
   const documents = summary.documents.filter(
     document => !unorderedDocuments.includes(document),
   );
+  const hasContent = isKnown || documents.length > 0;
 
   return {
     query: {
       ...query,
-      data: isKnown || documents.length > 0 ? documents : undefined,
-      syncedAt: pages ? query.syncedAt : lastResult?.syncedAt,
+      ...(hasContent && {
+        data: documents,
+        syncedAt: pages ? query.syncedAt : lastResult?.syncedAt,
+      }),
     },
     summary,
     isKnown,
