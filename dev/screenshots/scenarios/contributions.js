@@ -1,5 +1,7 @@
 import {DEMO_ACCOUNTS} from '../../seed/demoAccounts';
 
+const QUEUED_COMMENT = 'Cans in the flower bed';
+
 const base = {account: DEMO_ACCOUNTS.citizen, route: 'Contributions'};
 const emptyBase = {...base, account: DEMO_ACCOUNTS.newcomer};
 
@@ -8,19 +10,19 @@ async function queueReport({press, fill, setDevice}, device) {
   await setDevice(device);
   await press('button', 'common.trashFound');
   await press('checkbox', 'Metal');
-  await fill('report.categories.comment', 'Cans behind the bus stop');
+  await fill('report.categories.comment', QUEUED_COMMENT);
   await press('button', 'common.next');
   await press('button', /^Send/);
   await press('button', 'report.sent.leave');
 }
 
-function openFirstOptions({press}) {
-  return press('button', /^More options/);
+function openQueuedOptions({press}) {
+  return press('button', `More options · ${QUEUED_COMMENT}`);
 }
 
 async function chooseUncleanedOption(phone, labelKey) {
   await phone.press('tab', 'common.uncleaned');
-  await openFirstOptions(phone);
+  await phone.press('button', /^More options/);
   await phone.press('button', labelKey);
 }
 
@@ -78,7 +80,7 @@ export const scenarios = [
     name: 'queued-options',
     async steps(phone) {
       await queueReport(phone, {isOnline: false});
-      await openFirstOptions(phone);
+      await openQueuedOptions(phone);
     },
   },
   {
@@ -90,7 +92,7 @@ export const scenarios = [
       await phone.setDevice({serverState: 'failing'});
       await phone.setDevice({mediaFault: null});
       await phone.setDevice({isOnline: false});
-      await openFirstOptions(phone);
+      await openQueuedOptions(phone);
       await phone.press('button', 'contributions.deleteLabels.report');
       await phone.press('button', 'common.delete');
     },

@@ -23,7 +23,7 @@ function getChipStatus({queueItem, status}) {
 
 function useCaption(entry, hasDayHeading) {
   const {t} = useTranslation();
-  const {formatTime, formatDateTime} = useFormatters();
+  const {formatTime, formatDay} = useFormatters();
   const isCleanedByOther = entry.status === 'cleaned' && !entry.isCleaner;
   const cleanerName = useDisplayName(
     isCleanedByOther ? entry.report.cleanerId : null,
@@ -34,7 +34,7 @@ function useCaption(entry, hasDayHeading) {
     return t('contributions.pendingDeletion');
   }
   return joinDetails(
-    (hasDayHeading ? formatTime : formatDateTime)(entry.activityAt),
+    (hasDayHeading ? formatTime : formatDay)(entry.activityAt),
     entry.isCleaner && t('contributions.cleanedByYou'),
     isCleanedByOther &&
       cleanerName &&

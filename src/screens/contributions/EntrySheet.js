@@ -3,11 +3,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import {ActionBanner} from '../../components/ActionBanner';
+import {AppText} from '../../components/AppText';
 import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {Sheet} from '../../components/Sheet';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useConfirm} from '../../hooks/useConfirm';
+import {useReportTitle} from '../../hooks/useReportTitle';
 import {useSnackbar} from '../../hooks/useSnackbar';
 import {colors} from '../../theme';
 import {CommentSheet} from './CommentSheet';
@@ -19,6 +21,7 @@ export function EntrySheet({entry, onDismiss}) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
+  const title = useReportTitle(entry.report);
   const commands = useEntryCommands(entry);
   const [isEditingComment, setIsEditingComment] = useState(false);
   const [pendingIcon, setPendingIcon] = useState(null);
@@ -110,6 +113,9 @@ export function EntrySheet({entry, onDismiss}) {
           : t('contributions.yourCleanup')
       }
       onDismiss={onDismiss}>
+      <AppText color={colors.textMuted} numberOfLines={2}>
+        {title}
+      </AppText>
       <ActionBanner action={action} />
       <RowGroup>
         {options.map(option => (
