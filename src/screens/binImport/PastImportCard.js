@@ -6,7 +6,7 @@ import {Chip, ChipRow} from '../../components/Chip';
 import {IconTile} from '../../components/IconTile';
 import {TextButton} from '../../components/TextButton';
 import {useFormatters} from '../../hooks/useFormatters';
-import {colors, spacing} from '../../theme';
+import {colors, sizes, spacing} from '../../theme';
 import {joinDetails} from '../../utils/joinDetails';
 
 const STATUS_COLORS = {
@@ -35,25 +35,31 @@ export function PastImportCard({binImport, onUndo}) {
             formatDateTime(createdAt),
           )}
         </AppText>
-        <ChipRow>
+        {status === 'importing' && (
+          <AppText variant="caption">{t('binImport.resumeHint')}</AppText>
+        )}
+        <ChipRow style={styles.footer}>
           <Chip
             isOutlined
             label={t(`binImport.statuses.${status}`)}
             color={color}
           />
+          {status !== 'undone' && (
+            <TextButton label={t('binImport.undo.action')} onPress={onUndo} />
+          )}
         </ChipRow>
-        {status === 'importing' && (
-          <AppText variant="caption">{t('binImport.resumeHint')}</AppText>
-        )}
       </View>
-      {status !== 'undone' && (
-        <TextButton label={t('binImport.undo.action')} onPress={onUndo} />
-      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  card: {flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.xs},
+  footer: {
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+  },
   texts: {flex: 1, gap: spacing.xs},
 });

@@ -8,13 +8,17 @@ import {CountMarker} from '../../components/CountMarker';
 import {TerritoryOutline} from '../../components/TerritoryOutline';
 import {useMapViewport} from '../../hooks/useMapViewport';
 import {colors, radii} from '../../theme';
-import {getTerritoryRegion} from '../../utils/territoryGeometry';
+import {getBinsRegion} from './getBinsRegion';
 
 const MAX_MARKER_COUNT = 24;
 
 export function PreviewMap({bins, kind, territoryBBox}) {
   const {t} = useTranslation();
-  const viewport = useMapViewport(getTerritoryRegion(territoryBBox));
+  const region = useMemo(
+    () => getBinsRegion(bins, territoryBBox),
+    [bins, territoryBBox],
+  );
+  const viewport = useMapViewport(region);
   const summary = useMemo(() => ({documents: bins, cells: []}), [bins]);
 
   return (
