@@ -17,6 +17,6 @@ export async function openMenuItem(name, menuButtonName = /^Open menu/) {
   await pressButton(menuButtonName);
   // Reanimated reveals the drawer outside React, so in Jest its props always say hidden.
   fireEvent.press(
-    await screen.findByRole('menuitem', {name, includeHiddenElements: true}),
+    await screen.findByLabelText(name, {includeHiddenElements: true}),
   );
 }

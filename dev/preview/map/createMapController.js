@@ -53,7 +53,6 @@ export function createMapController(container, getProps) {
   container.addEventListener('wheel', startGesture, {passive: true});
   container.addEventListener('dblclick', startGesture, {capture: true});
   map.on('dragstart', startGesture);
-  map.on('drag', () => getProps().onPanDrag?.(toMapEvent(map.getCenter())));
   map.on('click', event => getProps().onPress?.(toMapEvent(event.latlng)));
   map.on('moveend', reportRegion);
 
