@@ -2,9 +2,12 @@
 const platformFetch = global.fetch;
 const gates = new Set();
 
+export function waitForGates(url) {
+  return Promise.all([...gates].map(gate => gate(url)));
+}
+
 global.fetch = async (resource, options) => {
-  const url = resource.url ?? String(resource);
-  await Promise.all([...gates].map(gate => gate(url)));
+  await waitForGates(resource.url ?? String(resource));
   return platformFetch(resource, options);
 };
 

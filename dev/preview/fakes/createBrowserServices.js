@@ -24,6 +24,7 @@ import {createBrowserShare} from './browserShare';
 import {browserStorage} from './browserStorage';
 import {chooseFiles} from './chooseFiles';
 import {drawCameraPhoto} from './drawCameraPhoto';
+import {gateXhrRequests} from './gateXhrRequests';
 import {readBlob} from './readBlob';
 
 async function choosePhotos(maxCount) {
@@ -55,6 +56,7 @@ export async function createBrowserServices() {
     persistence: browserLocalPersistence,
   });
   connectFirebaseToNetwork({firebase, network, ...emulators});
+  gateXhrRequests();
   const fileSystem = await createBrowserFileSystem();
   const sharedFakes = createFakeServices({
     network,
