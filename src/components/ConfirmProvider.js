@@ -2,6 +2,7 @@ import {useCallback, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {ConfirmContext} from '../hooks/useConfirm';
 import {ConfirmDialog} from './ConfirmDialog';
+import {ModalBackground} from './ModalBackground';
 
 export function ConfirmProvider({children}) {
   const [requests, setRequests] = useState([]);
@@ -21,7 +22,9 @@ export function ConfirmProvider({children}) {
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      <ModalBackground isCovered={request !== undefined}>
+        {children}
+      </ModalBackground>
       {request && (
         <ConfirmDialog {...request.options} onAnswer={handleAnswer} />
       )}

@@ -1,11 +1,19 @@
+import {useContext, useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {colors, radii, spacing} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {SheetCountContext} from './SheetHost';
 import {Touchable} from './Touchable';
 
 /**
@@ -24,6 +32,17 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   useAnnouncement(isVisible && title);
 
+  const setSheetCount = useContext(SheetCountContext);
+  useLayoutEffect(() => {
+    if (!isVisible) {
+      return undefined;
+    }
+    // KeyboardAvoidingView does not notice a keyboard that was open before it mounted.
+    Keyboard.dismiss();
+    setSheetCount(count => count + 1);
+    return () => setSheetCount(count => count - 1);
+  }, [isVisible, setSheetCount]);
+
   if (!isVisible) {
     return null;
   }
@@ -34,7 +53,7 @@ export function Sheet({
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.modal}
-        contentContainerStyle={styles.fill}>
+        contentContainerStyle={styles.surface}>
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
@@ -82,6 +101,8 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   modal: {marginTop: 0, marginBottom: 0},
+  // On iOS, Paper stretches the inner layer of its Surface only for a height, not for a flex.
+  surface: {height: '100%'},
   fill: {flex: 1},
   backdrop: {flexGrow: 1},
   sheet: {

@@ -1,8 +1,8 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useState} from 'react';
-import {Portal} from 'react-native-paper';
 import {useSelector} from 'react-redux';
+import {SheetHost} from '../components/SheetHost';
 import {useDeviceSync} from '../hooks/useDeviceSync';
 import {useDirectionPrompt} from '../hooks/useDirectionPrompt';
 import {useServices} from '../hooks/useServices';
@@ -15,7 +15,12 @@ import {linking} from './linking';
 import {navigationRef} from './navigationRef';
 import {STACK_ROUTES} from './stackRoutes';
 
-const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  cardStyle: {flex: 1},
+  // On Android, a map that is detached before it is ready never draws its markers.
+  detachPreviousScreen: false,
+};
 
 function selectSessionStage(state) {
   if (!selectUserId(state)) {
@@ -53,8 +58,10 @@ export function RootNavigator() {
       linking={linking}
       onReady={() => splashScreen.hide()}>
       {/* Sheets render in this host, where the navigation, confirm and snackbar contexts exist. */}
-      <Portal.Host>
+      <SheetHost>
         <Stack.Navigator
+          // A link that arrives before sign-in opens after it.
+          UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
           screenOptions={SCREEN_OPTIONS}
           screenLayout={renderLayout}>
           {STACK_ROUTES[stage].map(route => (
@@ -62,7 +69,7 @@ export function RootNavigator() {
           ))}
         </Stack.Navigator>
         {stage === 'signedIn' && <BackgroundTasks />}
-      </Portal.Host>
+      </SheetHost>
     </NavigationContainer>
   );
 }
