@@ -1,8 +1,7 @@
-import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {api} from '../store/api';
 import {selectIsOnline} from '../store/deviceSlice';
-import {selectCacheEntry, setCacheEntry} from '../store/offlineCacheSlice';
+import {useCachedResult} from './useCachedResult';
 import {useIsSlow} from './useIsSlow';
 import {useRefreshOnReturn} from './useRefreshOnReturn';
 
@@ -11,24 +10,11 @@ import {useRefreshOnReturn} from './useRefreshOnReturn';
  * is some. With cacheKey, the last result is stored on the phone and shown until a newer one arrives.
  */
 export function useQueryState(result, {cacheKey} = {}) {
-  const {currentData, fulfilledTimeStamp, isFetching} = result;
+  const {isFetching} = result;
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
-  const cacheEntry = useSelector(state => selectCacheEntry(state, cacheKey));
+  const {data, syncedAt} = useCachedResult(result, cacheKey);
   const isSlow = useIsSlow(isFetching, result.requestId);
-  const hasResult = currentData !== undefined;
-
-  useEffect(() => {
-    if (cacheKey && hasResult) {
-      dispatch(
-        setCacheEntry({
-          key: cacheKey,
-          data: currentData,
-          syncedAt: fulfilledTimeStamp,
-        }),
-      );
-    }
-  }, [dispatch, cacheKey, hasResult, currentData, fulfilledTimeStamp]);
 
   async function refetch() {
     if (result.isUninitialized) {
@@ -54,8 +40,8 @@ export function useQueryState(result, {cacheKey} = {}) {
   });
 
   return {
-    data: hasResult ? currentData : cacheEntry?.data,
-    syncedAt: hasResult ? fulfilledTimeStamp : cacheEntry?.syncedAt,
+    data,
+    syncedAt,
     error: isFetching ? undefined : result.error,
     isOffline: !isOnline,
     isFetching,
