@@ -1,15 +1,31 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {colors, radii, spacing} from '../theme';
-import {getRegionAround, toPosition} from '../utils/coordinates';
+import {useServices} from '../hooks/useServices';
+import {applyOpacity, colors, radii, spacing} from '../theme';
+import {getRegionAround, toCoordinate, toPosition} from '../utils/coordinates';
 import {AppMap} from './AppMap';
 import {IconButton} from './IconButton';
 import {MapMarker} from './MapMarker';
 import {Pin} from './Pin';
-import {UserPositionMarker} from './UserPositionMarker';
 
 const STREET_RADIUS_METERS = 120;
+const MIN_CIRCLE_RADIUS_METERS = 8;
+
+/** Shows the user's position. Unlike a marker, a circle lets a tap through to the map. */
+function AccuracyCircle({position}) {
+  const {Circle} = useServices().maps;
+
+  return (
+    <Circle
+      center={toCoordinate(position)}
+      radius={Math.max(position.accuracyMeters, MIN_CIRCLE_RADIUS_METERS)}
+      fillColor={applyOpacity(colors.secondary, 0.3)}
+      strokeColor={colors.secondary}
+      strokeWidth={2}
+    />
+  );
+}
 
 /**
  * A map on which the user taps or drags to set `value`, a `{lat, lon}` or null. It opens on
@@ -44,6 +60,10 @@ export function PinPicker({
   }, [isMapReady, lat, lon]);
 
   function handleTouch(event) {
+    // A press on the pin bubbles to the map with the pin's own coordinate.
+    if (event.nativeEvent.action === 'marker-press') {
+      return;
+    }
     touchedPosition.current = toPosition(event.nativeEvent.coordinate);
     onChange(touchedPosition.current);
   }
@@ -67,7 +87,7 @@ export function PinPicker({
         onPress={handleTouch}
         onPoiClick={handleTouch}>
         {children}
-        {userPosition && <UserPositionMarker position={userPosition} />}
+        {userPosition && <AccuracyCircle position={userPosition} />}
         {value && (
           <MapMarker
             key={icon + color}

@@ -1,14 +1,17 @@
 import {ScrollView, StyleSheet} from 'react-native';
 import {useBottomInset} from '../hooks/useBottomInset';
+import {useFocusedInputScroll} from '../hooks/useFocusedInputScroll';
 import {spacing} from '../theme';
 import {PullToRefresh} from './PullToRefresh';
 
 /** A screen's scrolling body, with the gutter, gaps between children and bottom clearance. */
 export function ScrollContent({onRefresh, contentStyle, ...scrollViewProps}) {
   const bottomInset = useBottomInset();
+  const focusScrollProps = useFocusedInputScroll();
 
   return (
     <ScrollView
+      {...focusScrollProps}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={[

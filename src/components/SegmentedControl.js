@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, radii, spacing} from '../theme';
+import {colors, radii, sizes, spacing} from '../theme';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
@@ -39,9 +39,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.surface,
   },
-  segment: {flexGrow: 1, flexShrink: 1, padding: spacing.xs},
-  pill: {
+  segment: {
     flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    padding: spacing.xs,
+  },
+  pill: {
+    minHeight: sizes.touchTarget - 2 * spacing.xs,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     borderRadius: radii.round,

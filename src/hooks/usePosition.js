@@ -41,10 +41,14 @@ export function usePosition() {
         dispatch(setLastPosition(position));
         setWatchStatus('ready');
       },
-      error =>
+      error => {
+        const status = STATUSES_BY_REASON[classifyError(error).reason];
+        // iOS reports transient failures, after which a stationary user gets no further fix.
         setWatchStatus(
-          STATUSES_BY_REASON[classifyError(error).reason] ?? 'unavailable',
-        ),
+          previous =>
+            status ?? (previous === 'ready' ? previous : 'unavailable'),
+        );
+      },
     );
     return () => {
       stopWatching();
@@ -54,9 +58,11 @@ export function usePosition() {
 
   const position = permission.isMissing ? null : lastPosition;
   const isApproximate = position?.accuracyMeters > MAX_CLEANUP_DISTANCE_METERS;
-return {
-status: permission.isMissing ? 'denied' : watchStatus, position, isApproximate,
-preciseFix: watchStatus === 'ready' && !isApproximate ? position : null,
+  return {
+    status: permission.isMissing ? 'denied' : watchStatus,
+    position,
+    isApproximate,
+    preciseFix: watchStatus === 'ready' && !isApproximate ? position : null,
     permission,
     retry: () => setAttemptId(attemptId + 1),
   };

@@ -18,12 +18,22 @@ const DATE_FNS_LOCALES = {en: enUS, fr, es, de, it, pt: ptBR, ar, zh: zhCN};
 // date-fns writes Latin digits in Arabic, so Intl does too.
 const INTL_LOCALES = {en: 'en-GB', ar: 'ar-u-nu-latn'};
 
-function getIntlLocale(language) {
-  return INTL_LOCALES[language] ?? language;
+const intlFormats = new Map();
+
+/** Constructing a format is a slow native call on Hermes, so each is kept. */
+function getIntlFormat(constructorName, language, options) {
+  // A date format keeps the time zone in which it was constructed.
+  const utcOffset = new Date().getTimezoneOffset();
+  const key = JSON.stringify([constructorName, language, options, utcOffset]);
+  if (!intlFormats.has(key)) {
+    const locale = INTL_LOCALES[language] ?? language;
+    intlFormats.set(key, new Intl[constructorName](locale, options));
+  }
+  return intlFormats.get(key);
 }
 
 export function formatNumber(value, language, options) {
-  return new Intl.NumberFormat(getIntlLocale(language), options).format(value);
+  return getIntlFormat('NumberFormat', language, options).format(value);
 }
 
 /** Dates are Date objects, ISO 8601 strings or epoch milliseconds, shown in the phone's time zone. */
@@ -32,7 +42,7 @@ export function createFormatters(t, language) {
     date,
     options = {day: 'numeric', month: 'short', year: 'numeric'},
   ) {
-    return new Intl.DateTimeFormat(getIntlLocale(language), options).format(
+    return getIntlFormat('DateTimeFormat', language, options).format(
       new Date(date),
     );
   }
