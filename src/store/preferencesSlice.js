@@ -1,12 +1,12 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-/** Choices that this phone remembers, whoever is signed in. */
+/** Choices that this phone remembers, also after sign-out. */
 export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState: {
     // null follows the phone's language.
     language: null,
-    isNameHidden: false,
+    hiddenNameUserIds: [],
     radiusMeters: 5000,
     filterCategoryIds: [],
     isBinLayerVisible: true,
@@ -17,8 +17,12 @@ export const preferencesSlice = createSlice({
     updatePreferences(state, {payload: preferences}) {
       Object.assign(state, preferences);
     },
+    setNameHidden(state, {payload: {userId, isHidden}}) {
+      const otherIds = state.hiddenNameUserIds.filter(id => id !== userId);
+      state.hiddenNameUserIds = isHidden ? [...otherIds, userId] : otherIds;
+    },
   },
 });
 
-export const {updatePreferences} = preferencesSlice.actions;
+export const {updatePreferences, setNameHidden} = preferencesSlice.actions;
 export const selectPreferences = preferencesSlice.selectSlice;

@@ -1,17 +1,14 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {
-  selectPreferences,
-  updatePreferences,
-} from '../../store/preferencesSlice';
+import {selectPreferences, setNameHidden} from '../../store/preferencesSlice';
+import {selectUserId} from '../../store/sessionSlice';
 
-/** Returns `[isNameHidden, setIsNameHidden]`, remembered for the next report or cleanup. */
+/** Returns `[isNameHidden, setIsNameHidden]`, remembered for the user's next report or cleanup. */
 export function useNameVisibility() {
   const dispatch = useDispatch();
-  const isNameHidden = useSelector(
-    state => selectPreferences(state).isNameHidden,
-  );
+  const userId = useSelector(selectUserId);
+  const {hiddenNameUserIds} = useSelector(selectPreferences);
   return [
-    isNameHidden,
-    value => dispatch(updatePreferences({isNameHidden: value})),
+    hiddenNameUserIds.includes(userId),
+    isHidden => dispatch(setNameHidden({userId, isHidden})),
   ];
 }
