@@ -23,7 +23,8 @@ export function createStore(services) {
       chat: chatSlice.reducer,
       device: deviceSlice.reducer,
       drafts: persistSlice(draftsSlice),
-      offlineCache: persistSlice(offlineCacheSlice),
+      // Each write serialises the whole cache, so one screen's results share a write.
+      offlineCache: persistSlice(offlineCacheSlice, {throttleMs: 500}),
       outbox: persistSlice(outboxSlice),
       preferences: persistSlice(preferencesSlice),
       queue: persistSlice(queueSlice),

@@ -12,7 +12,7 @@ export function createPersistence(storage) {
   let persistor;
 
   return {
-    persistSlice(slice) {
+    persistSlice(slice, {throttleMs = 0} = {}) {
       const sliceStorage = createSliceStorage(storage, {
         isIrreplaceable: IRREPLACEABLE_SLICE_NAMES.includes(slice.name),
       });
@@ -24,6 +24,7 @@ export function createPersistence(storage) {
         storage: sliceStorage,
         // After its default timeout of 5 s, redux-persist rehydrates an empty state.
         timeout: 0,
+        throttle: throttleMs,
       };
       return persistReducer(config, slice.reducer);
     },
