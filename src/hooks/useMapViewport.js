@@ -114,6 +114,7 @@ export function useMapViewport(homeRegion) {
     center,
     // Half of the visible width.
     radiusMeters,
+    metersPerPoint: (2 * radiusMeters) / size.width,
     zoom: Math.round(Math.log2((360 * size.width) / TILE_SIZE / longitudeSpan)),
     moveTo,
     zoomToCluster,

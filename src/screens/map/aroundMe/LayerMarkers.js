@@ -10,6 +10,9 @@ import {colors} from '../../../theme';
 import {getClusterRadius} from '../../../utils/geoSearch/clusters';
 import {BIN_ICONS} from '../../../utils/mapIcons';
 import {useOpenDocument} from '../useOpenDocument';
+import {moveClearOf} from './moveClearOf';
+
+const USER_CLEARANCE_POINTS = 29;
 
 // With the user's position, at most 150 markers are mounted.
 const LAYER_MARKERS = {
@@ -50,8 +53,16 @@ export function LayerMarkers({aroundMe, layer}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openDocument = useOpenDocument();
-  const {viewport, layers, mapLayers} = aroundMe;
+  const {viewport, layers, mapLayers, location} = aroundMe;
   const {maxCount, renderDocument, renderCluster} = LAYER_MARKERS[layer];
+
+  // A count has no exact position, so it gives way to the user's dot.
+  function getMarkerPosition({position}) {
+    const clearanceMeters = USER_CLEARANCE_POINTS * viewport.metersPerPoint;
+    return location.position
+      ? moveClearOf(position, location.position, clearanceMeters)
+      : position;
+  }
 
   function openCluster(cluster) {
     if (viewport.canSeparate(cluster)) {
@@ -79,7 +90,7 @@ export function LayerMarkers({aroundMe, layer}) {
       }
       renderCluster={cluster =>
         renderCluster(cluster.key, {
-          position: cluster.position,
+          position: getMarkerPosition(cluster),
           count: cluster.count,
           label: t(`map.counts.${layer}`, {count: cluster.count}),
           onPress: () => openCluster(cluster),
