@@ -4,6 +4,7 @@ import {getGeohash} from '@tidypin/domain';
 const MAX_PREFIX_LENGTH = 5;
 const MAX_COVER_CELL_COUNT = 6;
 const BITS_PER_CHARACTER = 5;
+const GEOHASH_ALPHABET = '0123456789bcdefghjkmnpqrstuvwxyz';
 
 /** Returns every prefix that getCoveringPrefixes can return for a box that holds `position`. */
 export function getGeohashPrefixes(position) {
@@ -46,4 +47,26 @@ export function getCoveringPrefixes([minLon, minLat, maxLon, maxLat]) {
     }
   }
   return [''];
+}
+
+function areConsecutive(firstPrefix, secondPrefix) {
+  return (
+    firstPrefix.slice(0, -1) === secondPrefix.slice(0, -1) &&
+    GEOHASH_ALPHABET.includes(firstPrefix.at(-1) + secondPrefix.at(-1))
+  );
+}
+
+/** Returns the covering cells as geohash ranges `[start, end)`; consecutive cells share a range. */
+export function getCoveringRanges(box) {
+  const runs = [];
+  for (const prefix of getCoveringPrefixes(box).sort()) {
+    const run = runs.at(-1);
+    if (run && areConsecutive(run.at(-1), prefix)) {
+      run.push(prefix);
+    } else {
+      runs.push([prefix]);
+    }
+  }
+  // A tilde sorts after every geohash character.
+  return runs.map(run => [run[0], `${run.at(-1)}~`]);
 }

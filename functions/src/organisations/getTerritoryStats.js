@@ -3,7 +3,7 @@ import {firestore} from '../core/firebase.js';
 import {sumCounts} from '../statistics/counts.js';
 import {dateRangeSchema} from './dateRangeSchema.js';
 import {requireVerifiedMember} from './requireVerifiedMember.js';
-import {filterByDateRange, queryTerritoryCells} from './territoryReports.js';
+import {filterByDateRange, queryTerritoryRanges} from './territoryReports.js';
 
 async function countByStatus(query) {
   const [cleanedCount, uncleanedCount] = await Promise.all(
@@ -19,9 +19,9 @@ async function countByStatus(query) {
   };
 }
 
-async function countCell(query, categoryIds) {
+async function countRange(query, categoryIds) {
   const totals = await countByStatus(query);
-  // Each count bills at least one read, even in an empty cell.
+  // Each count bills at least one read, even in an empty range.
   if (totals.registeredCount === 0) {
     return {...totals, countsByCategory: {}};
   }
@@ -43,12 +43,12 @@ async function countCell(query, categoryIds) {
 async function handleGetTerritoryStats({caller, input}) {
   const categories = await firestore.collection('categories').select().get();
   const categoryIds = categories.docs.map(category => category.id);
-  const cellCounts = await Promise.all(
-    queryTerritoryCells(caller.organisation.territoryBBox).map(query =>
-      countCell(filterByDateRange(query, input), categoryIds),
+  const rangeCounts = await Promise.all(
+    queryTerritoryRanges(caller.organisation.territoryBBox).map(query =>
+      countRange(filterByDateRange(query, input), categoryIds),
     ),
   );
-  return sumCounts(cellCounts);
+  return sumCounts(rangeCounts);
 }
 
 export const getTerritoryStats = defineCallable({

@@ -12,7 +12,7 @@ import {
   longitudeSchema,
   timestampSchema,
 } from '../core/schemas.js';
-import {getCoveringPrefixes} from './geohashPrefixes.js';
+import {getCoveringPrefixes, getCoveringRanges} from './geohashPrefixes.js';
 
 export const reportCursorSchema = z
   .strictObject({
@@ -48,11 +48,11 @@ export function queryTerritoryReports(territoryBBox) {
 }
 
 /** Returns disjoint queries that can filter by categoryIds; a query allows only one array filter. */
-export function queryTerritoryCells(territoryBBox) {
-  return getCoveringPrefixes(territoryBBox).map(prefix =>
+export function queryTerritoryRanges(territoryBBox) {
+  return getCoveringRanges(territoryBBox).map(([start, end]) =>
     queryReportsInBox(territoryBBox)
-      .where('geohash', '>=', prefix)
-      .where('geohash', '<', `${prefix}~`)
+      .where('geohash', '>=', start)
+      .where('geohash', '<', end)
       .orderBy('geohash'),
   );
 }
