@@ -101,7 +101,7 @@ describe('location', () => {
     await pressMap(OTHER_POSITION);
 
     setDevice({gpsState: 'available'});
-    await screen.findByLabelText('Your position');
+    await screen.findByLabelText('Move the pin to my position');
 
     expect(await sendAndReadReport()).toMatchObject(OTHER_POSITION);
   });
