@@ -1,6 +1,7 @@
 import {deleteAuthUser} from '../services/firebase/accountManagement';
 import {signOutAccount} from '../services/firebase/accounts';
 import {discardDraft} from './draftThunks';
+import {setNameHidden} from './preferencesSlice';
 import {eraseUserQueue} from './queue';
 import {selectUserId} from './sessionSlice';
 import {settingsApi} from './settingsApi';
@@ -27,6 +28,7 @@ export function deleteAccount({password, shouldRemoveContent}) {
     ).unwrap();
     // This is not an endpoint, because the end of the session aborts every running request.
     await deleteAuthUser(firebase);
+    dispatch(setNameHidden({userId, isHidden: false}));
     await Promise.all([
       dispatch(discardDraft(userId)),
       dispatch(eraseUserQueue(userId)),

@@ -18,6 +18,7 @@ async function renderWithUnsentReport(user) {
   });
   await pressControl('checkbox', 'Plastic');
   await pressButton('Next');
+  await pressControl('switch', /^Hide my name/);
   await pressButton('Send');
   await pressButton('Leave for others');
   return app;
