@@ -1,8 +1,6 @@
 import {waitUntil} from './waitUntil';
 
-/** Waits until the persisted value of the slice sliceName contains `text`. */
-export function waitUntilStored({storage}, sliceName, text) {
-  return waitUntil(async () =>
-    (await storage.getItem(`tidypin:${sliceName}`))?.includes(text),
-  );
+/** redux-persist writes on a timer, so a restart right after a change would lose it. */
+export function waitUntilStored({storage}, text) {
+  return waitUntil(() => JSON.stringify(storage.getEntries()).includes(text));
 }

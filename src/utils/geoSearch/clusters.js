@@ -7,6 +7,8 @@ export const TILE_SIZE = 256;
 // The map cannot zoom past MAX_ZOOM, so documents at one position always share a cluster.
 const MAX_ZOOM = 22;
 const CLUSTER_RADIUS = 40;
+// The counts of a dense area are wider than pins.
+const DENSE_CLUSTER_RADIUS = 56;
 
 function createPoint({lat, lon}, summary) {
   return {
@@ -19,7 +21,7 @@ function createPoint({lat, lon}, summary) {
 export function createClusterIndex({documents, cells}) {
   return new Supercluster({
     extent: TILE_SIZE,
-    radius: CLUSTER_RADIUS,
+    radius: cells.length > 0 ? DENSE_CLUSTER_RADIUS : CLUSTER_RADIUS,
     maxZoom: MAX_ZOOM,
   }).load([
     ...documents.map(document =>
