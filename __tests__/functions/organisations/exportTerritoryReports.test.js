@@ -127,3 +127,23 @@ test('writes GeoJSON coordinates as longitude, latitude', async () => {
     coordinates: [2.35, 48.86],
   });
 });
+
+test.each([
+  ['format', 'xlsx'],
+  ['endDate', '2026-05-31'],
+  ['cursor', {id: 'a'}],
+  ['pageSize', 1001],
+  ['orgId', 'another'],
+])('refuses %s = %j', async (field, value) => {
+  const request = member.call('exportTerritoryReports', {
+    startDate: '2026-06-01',
+    endDate: '2026-06-30',
+    format: 'csv',
+    [field]: value,
+  });
+
+  await expect(request).rejects.toMatchObject({
+    code: 'invalid-argument',
+    details: {field},
+  });
+});

@@ -71,3 +71,24 @@ test("pages through tied reports after the cursor's report is removed", async ()
   ).toEqual(reports.map(report => report.clientId).sort());
   expect(lastPage.nextCursor).toBeNull();
 });
+
+test.each([
+  ['cursor', 'page-2'],
+  [
+    'cursor',
+    {
+      id: 'a/b',
+      isHazardous: false,
+      createdAt: '2026-06-01T00:00:00Z',
+      lat: 0,
+      lon: 0,
+    },
+  ],
+  ['orgId', 'another'],
+])('refuses %s = %j', async (field, value) => {
+  const member = await createOrganisationMember();
+
+  await expect(
+    member.call('getWorkList', {[field]: value}),
+  ).rejects.toMatchObject({code: 'invalid-argument', details: {field}});
+});

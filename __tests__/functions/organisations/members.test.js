@@ -156,3 +156,16 @@ test('deletes a withdrawn application', async () => {
 
   expect(await readDocument(`organisations/${member.orgId}`)).toBeUndefined();
 });
+
+test('clears the revocation reason when the last member leaves', async () => {
+  const member = await createOrganisationMember({
+    status: 'revoked',
+    statusReason: 'Camille D. no longer works there',
+  });
+
+  await member.call('leaveOrganisation');
+
+  expect(await readDocument(`organisations/${member.orgId}`)).toMatchObject({
+    statusReason: null,
+  });
+});

@@ -76,10 +76,17 @@ test('does not notify an unverified organisation', async () => {
   expect(await readNotifications(member)).toEqual([]);
 });
 
-test('does not notify a member of their own report', async () => {
+test('does not notify a member of their own report with a hidden name', async () => {
   const member = await createOrganisationMember();
+  const {id: reportId} = await createReport(member, {
+    categoryIds: ['bulky'],
+    isNameHidden: true,
+  });
 
-  await handleBulkyReport({reporterId: member.id});
+  await handleReportCreated({
+    reportId,
+    report: await readDocument(`reports/${reportId}`),
+  });
 
   expect(await readNotifications(member)).toEqual([]);
 });

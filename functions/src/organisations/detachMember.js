@@ -24,6 +24,7 @@ async function dissolveOrganisation(transaction, organisation, now) {
     contact: null,
     verified: false,
     status: 'revoked',
+    statusReason: null,
   });
 }
 

@@ -30,14 +30,26 @@ async function findVerifiedOrganisations(position) {
   );
 }
 
+/** A report with a hidden name has no reporterId, so this reads its contribution. */
+async function findReporterId(reportId) {
+  const {docs} = await firestore
+    .collection('contributions')
+    .where('reportId', '==', reportId)
+    .get();
+  return docs
+    .find(contribution => contribution.get('isReporter'))
+    ?.get('userId');
+}
+
 export async function handleReportCreated({reportId, report}) {
   if (!isUrgent(report)) {
     return;
   }
+  const reporterId = await findReporterId(reportId);
   for (const organisation of await findVerifiedOrganisations(report)) {
     const members = await queryMembers(organisation.id).get();
     const recipients = members.docs.filter(
-      member => member.id !== report.reporterId && !member.get('isSuspended'),
+      member => member.id !== reporterId && !member.get('isSuspended'),
     );
     await Promise.all(
       recipients.map(member =>
