@@ -132,7 +132,7 @@ service cloud.firestore {
 
     // box is [minLon, minLat, maxLon, maxLat]; minLon > maxLon crosses the antimeridian.
     function isInsideTerritory(data) {
-      let box = getOrganisation(data.orgId).territoryBBox;
+      let box = getOrganisation(request.resource.data.orgId).territoryBBox;
       return data.lat >= box[1] && data.lat <= box[3]
         && data.lon >= -180 && data.lon <= 180
         && (box[0] <= box[2]
@@ -163,6 +163,12 @@ service cloud.firestore {
         && incident.kind in ['bulky', 'dangerous', 'toxic']
         && incident.severity in ['low', 'medium', 'high']
         && isText(incident.note, 0, 500);
+    }
+
+    // A linked incident shows a warning on its report.
+    function isValidReportLink(reportId) {
+      return reportId == null
+        || isInsideTerritory(get(/databases/$(database)/documents/reports/$(reportId)).data);
     }
 
     function isClosingIncident() {
@@ -200,6 +206,7 @@ service cloud.firestore {
       allow create: if isVerifiedMember(request.resource.data.orgId)
         && isValidIncident(request.resource.data)
         && isInsideTerritory(request.resource.data)
+        && isValidReportLink(request.resource.data.reportId)
         && request.resource.data.status == 'open'
         && request.resource.data.closedAt == null
         && request.resource.data.createdAt == request.time;

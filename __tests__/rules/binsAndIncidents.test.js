@@ -209,3 +209,15 @@ test('a closed incident cannot change', async () => {
 test('a member cannot delete an incident', async () => {
   await assertFails(deleteDoc(doc(member, 'incidents/stored')));
 });
+
+test('an incident links to a report inside the territory', async () => {
+  await seedDocument('reports/sofa', createPosition(48.6, 2.6));
+
+  await assertSucceeds(createDocument(member, 'incidents', {reportId: 'sofa'}));
+});
+
+test('an incident cannot link to a report outside the territory', async () => {
+  await seedDocument('reports/sofa', createPosition(52.5, 13.4));
+
+  await assertFails(createDocument(member, 'incidents', {reportId: 'sofa'}));
+});
