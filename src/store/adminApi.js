@@ -39,8 +39,10 @@ export const adminApi = api
   .enhanceEndpoints({
     addTagTypes: [
       'AuditLog',
+      'Bins',
       'Competitions',
       'Flags',
+      'Incidents',
       'Organisations',
       'Users',
     ],
@@ -73,6 +75,12 @@ export const adminApi = api
         build,
         'correctTerritory',
         'Organisations',
+      ),
+      unpublishOrganisation: defineMutation(
+        build,
+        'unpublishOrganisation',
+        'Bins',
+        'Incidents',
       ),
 
       getFlagGroups: definePagedQuery(build, 'Flags', fetchFlagGroupsPage),
@@ -141,6 +149,7 @@ export const {
   useGetOrganisationsInfiniteQuery,
   useReviewOrganisationMutation,
   useCorrectTerritoryMutation,
+  useUnpublishOrganisationMutation,
   useGetFlagGroupsInfiniteQuery,
   useDismissFlagsMutation,
   useModerateTargetMutation,

@@ -71,6 +71,7 @@ const MALFORMED_INPUTS = [
   ['setAdminRole', 'isAdmin', {userId: 'maya', isAdmin: 'true'}],
   ['setCategoryArchived', 'isArchived', {categoryId: 'glass'}],
   ['suspendUser', 'reason', {userId: 'maya'}],
+  ['unpublishOrganisation', 'orgId', {orgId: ''}],
 ];
 
 const callers = {'a signed-out caller': null};

@@ -4,6 +4,8 @@ import {getTerritoryFields} from '../../../functions/src/organisations/territory
 import {readAuditActions, readAuditLog} from '../../support/admin';
 import {readDocument, resetEmulators} from '../../support/emulators';
 import {
+  createBin,
+  createIncident,
   createOrganisationMember,
   TERRITORY_BBOX,
 } from '../../support/organisations';
@@ -88,6 +90,35 @@ test('refuses to verify an organisation that has no members', async () => {
   await expect(reviewOrganisation('verified')).rejects.toMatchObject({
     details: {reason: 'status-changed'},
   });
+});
+
+test('unpublishes the bins and incidents of a revoked organisation only', async () => {
+  const [bin, incident, otherBin] = await Promise.all([
+    createBin(member),
+    createIncident(member),
+    createBin({orgId: 'other'}),
+  ]);
+  await reviewOrganisation('verified');
+  await reviewOrganisation('revoked');
+
+  await admin.call('unpublishOrganisation', {orgId: member.orgId});
+
+  expect(await readDocument(`bins/${bin.id}`)).toMatchObject({active: false});
+  expect(await readDocument(`incidents/${incident.id}`)).toMatchObject({
+    status: 'closed',
+  });
+  expect(await readDocument(`bins/${otherBin.id}`)).toMatchObject({
+    active: true,
+  });
+  expect(await readAuditActions()).toContain('organisationUnpublished');
+});
+
+test('refuses to unpublish a verified organisation', async () => {
+  await reviewOrganisation('verified');
+
+  await expect(
+    admin.call('unpublishOrganisation', {orgId: member.orgId}),
+  ).rejects.toMatchObject({details: {reason: 'status-changed'}});
 });
 
 test('corrects a territory and logs the previous one', async () => {

@@ -112,6 +112,15 @@ describe('suspension', () => {
     ]);
   });
 
+  test("deletes the user's invitation codes", async () => {
+    const member = await createOrganisationMember();
+    await member.call('createInvitation');
+
+    await suspendUser(member);
+
+    expect(await readCollection('invitations')).toEqual([]);
+  });
+
   test('is logged once on a replay', async () => {
     await suspendUser(user);
     await suspendUser(user);

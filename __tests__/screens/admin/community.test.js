@@ -13,7 +13,9 @@ import {
   resetEmulators,
 } from '../../support/emulators';
 import {
+  createBin,
   createOrganisationMember,
+  setOrganisationStatus,
   TERRITORY_BBOX,
 } from '../../support/organisations';
 import {renderApp} from '../../support/renderApp';
@@ -80,6 +82,18 @@ describe('verification', () => {
     submitRejection();
 
     expect(await screen.findByText('Reason: No answer.')).toBeOnTheScreen();
+  });
+
+  test("a revoked organisation's bins are taken off the map", async () => {
+    const bin = await createBin({orgId});
+    await setOrganisationStatus(orgId, 'revoked');
+    await openApplication();
+
+    await pressButton('Take off the map');
+    await confirmDialog('Take off the map');
+    await screen.findByText('Taken off the map');
+
+    expect(await readDocument(`bins/${bin.id}`)).toMatchObject({active: false});
   });
 
   test('a territory is corrected on the map', async () => {

@@ -74,6 +74,17 @@ const organisationScenarios = [
     steps: pressButton('admin.organisations.correctTerritory'),
   },
   {name: 'organisation-verified', prepare: selectOrganisationOf(authority)},
+  {
+    name: 'organisation-revoked',
+    async prepare() {
+      const {params} = await selectOrganisationOf(authority)();
+      const revokeOrganisation = updateTemporarily(
+        `organisations/${params.orgId}`,
+        {status: 'revoked', statusReason: 'The contract has ended.'},
+      );
+      return {params, ...(await revokeOrganisation())};
+    },
+  },
   {name: 'organisation-rejected', prepare: selectOrganisationOf(jonas)},
   {
     name: 'organisation-missing',

@@ -9,6 +9,7 @@ export {dismissFlags} from './moderation/dismissFlags.js';
 export {moderateTarget} from './moderation/moderateTarget.js';
 export {correctTerritory} from './organisations/correctTerritory.js';
 export {reviewOrganisation} from './organisations/reviewOrganisation.js';
+export {unpublishOrganisation} from './organisations/unpublishOrganisation.js';
 export {getUserDetails} from './users/getUserDetails.js';
 export {reinstateUser} from './users/reinstateUser.js';
 export {searchUsers} from './users/searchUsers.js';

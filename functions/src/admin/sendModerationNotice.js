@@ -1,12 +1,18 @@
 import {sendNotification} from '../notifications/sendNotification.js';
 
-/** Tells a user what was done and why. The notice does not name the admin. */
-export function sendModerationNotice({userId, targetId, action, reason, now}) {
+/** Tells a user, once per decision time, what was done and why. The notice does not name the admin. */
+export function sendModerationNotice({
+  userId,
+  targetId,
+  action,
+  reason,
+  decidedAt,
+}) {
   return sendNotification({
     userId,
     type: 'moderation',
     targetId,
-    eventId: `${action}-${now.getTime()}`,
+    eventId: `${action}-${decidedAt.getTime()}`,
     action,
     reason,
   });

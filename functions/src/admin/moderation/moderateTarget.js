@@ -3,10 +3,9 @@ import {z} from 'zod';
 import {createTargetSchema} from '../../flags/targetSchema.js';
 import {defineAdminCallable} from '../defineAdminCallable.js';
 import {setSuspension} from '../users/setSuspension.js';
-import {handleDismissFlags} from './dismissFlags.js';
 import {readContributorIds} from './readContributorIds.js';
 import {removeContent} from './removeContent.js';
-import {resolveFlags} from './resolveFlags.js';
+import {resolveAndLogFlags, resolveFlags} from './resolveFlags.js';
 
 const schema = createTargetSchema(targetType => ({
   actions: z
@@ -44,7 +43,12 @@ export async function handleModerateTarget({input, now, logAction}) {
   if (appliedActions.length > 0) {
     await resolveFlags({target: input, now});
   } else {
-    await handleDismissFlags({input, now, logAction});
+    await resolveAndLogFlags({
+      target: input,
+      action: 'flagsResolved',
+      now,
+      logAction,
+    });
   }
   return {appliedActions};
 }

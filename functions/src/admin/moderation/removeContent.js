@@ -31,6 +31,25 @@ function selectAction(targetType, content) {
     : null;
 }
 
+/** Returns the target's latest logged removal, or undefined if no admin removed it. */
+async function readLoggedRemoval({targetType, targetId}) {
+  const {docs} = await firestore
+    .collection('auditLog')
+    .where('targetId', '==', targetId)
+    .get();
+  const [entry] = docs
+    .map(document => document.data())
+    .filter(
+      ({action, details}) =>
+        action in REMOVERS && details.targetType === targetType,
+    )
+    .sort(
+      (first, second) =>
+        second.createdAt.toMillis() - first.createdAt.toMillis(),
+    );
+  return entry;
+}
+
 /** Removes a report's or message's content, notifies its contributors, and returns whether it had any. */
 export async function removeContent({
   input,
@@ -42,22 +61,31 @@ export async function removeContent({
   const {targetType, targetId, reason} = input;
   const snapshot = await firestore.doc(getTargetPath(input)).get();
   const action = selectAction(targetType, snapshot.data());
-  if (!action) {
-    return false;
+  if (action) {
+    await REMOVERS[action]({
+      ...input,
+      now,
+      addWrites: transaction =>
+        logAction(transaction, {
+          action,
+          targetId,
+          targetUserId: (reason === 'notCleaned' && cleanerId) || authorId,
+          details: {targetType, reason},
+        }),
+    });
   }
-  await REMOVERS[action]({
-    ...input,
-    now,
-    addWrites: transaction =>
-      logAction(transaction, {
-        action,
-        targetId,
-        targetUserId: reason === 'notCleaned' ? cleanerId : authorId,
-        details: {targetType, reason},
-      }),
-  });
-  for (const userId of new Set([authorId, cleanerId].filter(Boolean))) {
-    await sendModerationNotice({userId, targetId, action, reason, now});
+
+  // Notices derive from the audit entry, so a retry sends those of a call that failed after its commit.
+  const entry = await readLoggedRemoval(input);
+  const userIds = entry ? [authorId ?? entry.targetUserId, cleanerId] : [];
+  for (const userId of new Set(userIds.filter(Boolean))) {
+    await sendModerationNotice({
+      userId,
+      targetId,
+      action: entry.action,
+      reason: entry.details.reason,
+      decidedAt: entry.createdAt.toDate(),
+    });
   }
-  return true;
+  return action !== null;
 }

@@ -24,3 +24,20 @@ export async function resolveFlags({target, now, addWrites}) {
     );
   });
 }
+
+/** Resolves the target's flags when no other audit entry records the decision. */
+export function resolveAndLogFlags({target, action, now, logAction}) {
+  const {targetType, targetId} = target;
+  return resolveFlags({
+    target,
+    now,
+    addWrites: (transaction, flags) =>
+      logAction(transaction, {
+        action,
+        // Erasure clears targetUserId, but not targetId.
+        targetId: targetType === 'user' ? null : targetId,
+        targetUserId: flags[0].targetUserId,
+        details: {targetType, flagCount: flags.length},
+      }),
+  });
+}

@@ -1,5 +1,6 @@
 import {firestore} from '../../core/firebase.js';
 import {readExistingDocument} from '../../core/readExistingDocument.js';
+import {queryInvitations} from '../../organisations/invitations.js';
 import {syncUserRankings} from '../../rankings/syncUserRankings.js';
 import {assertAnotherAdmin} from '../assertAnotherAdmin.js';
 import {sendModerationNotice} from '../sendModerationNotice.js';
@@ -14,29 +15,42 @@ export async function setSuspension({
 }) {
   const action = isSuspended ? 'userSuspended' : 'userReinstated';
 
-  const isChanged = await firestore.runTransaction(async transaction => {
-    const user = await readExistingDocument(transaction, `users/${userId}`);
-    if (user.get('isSuspended') === isSuspended) {
-      return false;
-    }
-    if (isSuspended && user.get('role') === 'admin') {
-      await assertAnotherAdmin(transaction, userId);
-    }
-    transaction.update(user.ref, {isSuspended, suspensionReason: reason});
-    logAction(transaction, {action, targetUserId: userId, details: {reason}});
-    return true;
-  });
+  const {isChanged, ...decision} = await firestore.runTransaction(
+    async transaction => {
+      const user = await readExistingDocument(transaction, `users/${userId}`);
+      if (user.get('isSuspended') === isSuspended) {
+        return {
+          isChanged: false,
+          reason: user.get('suspensionReason'),
+          decidedAt: user.get('suspensionChangedAt')?.toDate(),
+        };
+      }
+      if (isSuspended) {
+        if (user.get('role') === 'admin') {
+          await assertAnotherAdmin(transaction, userId);
+        }
+        const invitations = await transaction.get(queryInvitations(userId));
+        invitations.forEach(({ref}) => transaction.delete(ref));
+      }
+      transaction.update(user.ref, {
+        isSuspended,
+        suspensionReason: reason,
+        suspensionChangedAt: now,
+      });
+      logAction(transaction, {action, targetUserId: userId, details: {reason}});
+      return {isChanged: true, reason, decidedAt: now};
+    },
+  );
 
-  if (isChanged) {
+  // These also run on a replay, which completes a call that failed after its commit.
+  if (decision.decidedAt) {
     await sendModerationNotice({
       userId,
       targetId: 'account',
       action,
-      reason,
-      now,
+      ...decision,
     });
   }
-  // This also runs on a replay, which completes a call that failed after its commit.
   await syncUserRankings(userId);
   return isChanged;
 }

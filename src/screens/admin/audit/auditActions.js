@@ -30,12 +30,18 @@ export const AUDIT_ACTIONS = {
   ),
   organisationRejected: defineAction('domain-off', error, getOrganisationRoute),
   organisationRevoked: defineAction('domain-off', error, getOrganisationRoute),
+  organisationUnpublished: defineAction(
+    'map-marker-off-outline',
+    error,
+    getOrganisationRoute,
+  ),
   territoryCorrected: defineAction(
     'vector-square',
     secondary,
     getOrganisationRoute,
   ),
   flagsDismissed: defineAction('flag-off-outline', textMuted, getUserRoute),
+  flagsResolved: defineAction('flag-outline', textMuted, getUserRoute),
   reportRemoved: defineAction('map-marker-remove-outline', error, getUserRoute),
   reportStripped: defineAction('image-remove', error, getUserRoute),
   messageDeleted: defineAction('chat-remove-outline', error, getUserRoute),

@@ -11,6 +11,7 @@ import {colors, spacing} from '../../../theme';
 import {UserLinkRow} from '../UserLinkRow';
 import {ORGANISATION_TYPE_ICONS} from './OrganisationCard';
 import {TerritoryCorrection} from './TerritoryCorrection';
+import {UnpublishButton} from './UnpublishButton';
 
 export function OrganisationSummary({organisation}) {
   const {t} = useTranslation();
@@ -59,6 +60,7 @@ export function OrganisationSummary({organisation}) {
         <Banner message={t('admin.organisations.noMembers')} />
       )}
       <TerritoryCorrection organisation={organisation} />
+      {status === 'revoked' && <UnpublishButton orgId={organisation.id} />}
     </ScrollContent>
   );
 }
