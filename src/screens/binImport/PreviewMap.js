@@ -10,7 +10,7 @@ import {useMapViewport} from '../../hooks/useMapViewport';
 import {colors, radii} from '../../theme';
 import {getBinsRegion} from './getBinsRegion';
 
-const MAX_MARKER_COUNT = 24;
+const MAX_MARKER_COUNT = 12;
 
 export function PreviewMap({bins, kind, territoryBBox}) {
   const {t} = useTranslation();
