@@ -1,6 +1,5 @@
 // The app's own queries for My Contributions, under the real rules.
 import {DEMO_POSITION} from '../../dev/seed/demoAccounts';
-import {firestore} from '../../functions/src/core/firebase';
 import {
   CONTRIBUTIONS_PAGE_SIZE,
   fetchContribution,
@@ -9,6 +8,7 @@ import {
 import {createTestServices} from '../support/createTestServices';
 import {resetEmulators} from '../support/emulators';
 import {createAuthUser} from '../support/users';
+import {writeDocuments} from '../support/writeDocuments';
 
 const BY_DATE = {status: null, sortKey: 'date'};
 
@@ -22,22 +22,24 @@ beforeEach(async () => {
 
 /** Stores one contribution for each of fieldsList, newest first; its report id is its index. */
 async function seedContributions(fieldsList) {
-  const batch = firestore.batch();
-  fieldsList.forEach((overrides, index) => {
+  const entries = fieldsList.flatMap((overrides, index) => {
     const fields = {
       status: 'uncleaned',
       categoryIds: ['plastic'],
       ...overrides,
     };
-    batch.set(firestore.doc(`reports/${index}`), {...fields, ...DEMO_POSITION});
-    batch.set(firestore.doc(`contributions/${user.id}_${index}`), {
+    const contribution = {
       ...fields,
       userId: user.id,
       reportId: String(index),
       activityAt: new Date(1_800_000_000_000 - index),
-    });
+    };
+    return [
+      [`reports/${index}`, {...fields, ...DEMO_POSITION}],
+      [`contributions/${user.id}_${index}`, contribution],
+    ];
   });
-  await batch.commit();
+  await writeDocuments(entries);
 }
 
 async function readPages(selection, userId = user.id) {

@@ -1,3 +1,4 @@
+import {HOUR_MS} from '@tidypin/domain';
 import {
   COMMUNITY_ACCOUNTS,
   DEMO_ACCOUNTS,
@@ -6,8 +7,6 @@ import {
 } from './demoAccounts';
 import {DEMO_SCENES} from './demoScenes';
 import {offsetPosition} from './offsetPosition';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 /** Plans the reports of DEMO_REPORT_IDS. */
 export function planNotableReports(now) {

@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@tidypin/domain';
 import {firestore} from '../../functions/src/core/firebase';
 import {
   COMMUNITY_ACCOUNTS,
@@ -6,7 +7,6 @@ import {
 } from './demoAccounts';
 import {storeMessage} from './storeMessage';
 
-const MINUTE_MS = 60_000;
 const REPLY_DELAY_MS = 2 * MINUTE_MS;
 
 const {citizen, neighbour, authority} = DEMO_ACCOUNTS;

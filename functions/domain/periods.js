@@ -1,4 +1,6 @@
-export const DAY_MS = 24 * 60 * 60 * 1000;
+export const MINUTE_MS = 60 * 1000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 export const ALL_TIME_PERIOD_ID = 'allTime';
 
 /** Returns the UTC day as YYYY-MM-DD. */

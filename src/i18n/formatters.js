@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@tidypin/domain';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
 import {ar} from 'date-fns/locale/ar';
@@ -9,8 +10,6 @@ import {it} from 'date-fns/locale/it';
 import {ptBR} from 'date-fns/locale/pt-BR';
 import {zhCN} from 'date-fns/locale/zh-CN';
 import {getCountryName} from './countries';
-
-const MINUTE_MS = 60_000;
 
 // Hermes has no Intl.RelativeTimeFormat, so date-fns words relative times.
 const DATE_FNS_LOCALES = {en: enUS, fr, es, de, it, pt: ptBR, ar, zh: zhCN};

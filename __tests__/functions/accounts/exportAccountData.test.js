@@ -1,7 +1,7 @@
-import {firestore} from '../../../functions/src/core/firebase';
 import {resetEmulators} from '../../support/emulators';
 import {createReport} from '../../support/reports';
 import {createUser} from '../../support/users';
+import {writeDocuments} from '../../support/writeDocuments';
 import {createCommunity} from './createCommunity';
 
 describe('an account with every kind of record', () => {
@@ -72,14 +72,12 @@ test('a large account exports whole across pages', async () => {
   await resetEmulators();
   const user = await createUser();
   await createReport(user);
-  const batch = firestore.batch();
-  for (let index = 0; index < 1100; index++) {
-    batch.set(
-      firestore.doc(`rankings/competition-${index}/entries/${user.id}`),
+  await writeDocuments(
+    Array.from({length: 1100}, (_, index) => [
+      `rankings/competition-${index}/entries/${user.id}`,
       {userId: user.id},
-    );
-  }
-  await batch.commit();
+    ]),
+  );
 
   const firstPage = await user.call('exportAccountData', {cursor: null});
   const lastPage = await user.call('exportAccountData', {

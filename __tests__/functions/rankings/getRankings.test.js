@@ -5,6 +5,7 @@ import {readDocument, resetEmulators} from '../../support/emulators';
 import {createReport} from '../../support/reports';
 import {callFunction, createUser} from '../../support/users';
 import {waitUntil} from '../../support/waitUntil';
+import {writeDocuments} from '../../support/writeDocuments';
 
 const INPUT = {rankingType: 'locator', period: 'allTime'};
 const EMPTY_RANKINGS = {entries: [], currentUserEntry: null};
@@ -21,14 +22,12 @@ function getRankings(overrides) {
 }
 
 function createEntries(pointsList) {
-  const batch = firestore.batch();
-  pointsList.forEach((locatorPoints, index) =>
-    batch.set(firestore.doc(`rankings/allTime/entries/user${index}`), {
-      displayName: `User ${index}`,
-      locatorPoints,
-    }),
+  return writeDocuments(
+    pointsList.map((locatorPoints, index) => [
+      `rankings/allTime/entries/user${index}`,
+      {displayName: `User ${index}`, locatorPoints},
+    ]),
   );
-  return batch.commit();
 }
 
 function addDays(dayCount) {

@@ -1,5 +1,3 @@
-export const MINUTE_MS = 60_000;
-
 /** Registers the Jest hooks that give each test a fake clock set to 09:00 UTC. */
 export function setUpFakeClock() {
   beforeEach(() => jest.useFakeTimers({now: new Date('2027-03-01T09:00Z')}));

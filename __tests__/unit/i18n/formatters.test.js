@@ -1,9 +1,8 @@
+import {HOUR_MS} from '@tidypin/domain';
 import {searchCountries} from '../../../src/i18n/countries';
 import {createI18n} from '../../../src/i18n/createI18n';
 import {createFormatters} from '../../../src/i18n/formatters';
 import {findSupportedLanguage} from '../../../src/i18n/languages';
-
-const HOUR_MS = 3_600_000;
 
 const getFormatters = language =>
   createFormatters(createI18n(language).t, language);

@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@tidypin/domain';
 import {
   deleteQueuedCleanup,
   deleteQueuedReport,
@@ -7,11 +8,7 @@ import {
 } from '../../../src/store/queue';
 import {createQueueHarness} from '../../support/queue/createQueueHarness';
 import {LATENCY_MS} from '../../support/queue/createTransport';
-import {
-  advanceTime,
-  MINUTE_MS,
-  setUpFakeClock,
-} from '../../support/queue/fakeClock';
+import {advanceTime, setUpFakeClock} from '../../support/queue/fakeClock';
 
 setUpFakeClock();
 

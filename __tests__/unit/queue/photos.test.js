@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@tidypin/domain';
 import {mergeDraft} from '../../../src/store/draftsSlice';
 import {
   deleteQueuedReport,
@@ -7,11 +8,7 @@ import {
 } from '../../../src/store/queue';
 import {getResizedUri} from '../../support/queue/createProcessServices';
 import {createQueueHarness} from '../../support/queue/createQueueHarness';
-import {
-  advanceTime,
-  MINUTE_MS,
-  setUpFakeClock,
-} from '../../support/queue/fakeClock';
+import {advanceTime, setUpFakeClock} from '../../support/queue/fakeClock';
 
 setUpFakeClock();
 

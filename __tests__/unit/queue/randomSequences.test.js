@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@tidypin/domain';
 import fc from 'fast-check';
 import {
   deleteQueuedReport,
@@ -8,11 +9,7 @@ import {
 import {getResizedUri} from '../../support/queue/createProcessServices';
 import {createQueueHarness} from '../../support/queue/createQueueHarness';
 import {LATENCY_MS} from '../../support/queue/createTransport';
-import {
-  advanceTime,
-  MINUTE_MS,
-  setUpFakeClock,
-} from '../../support/queue/fakeClock';
+import {advanceTime, setUpFakeClock} from '../../support/queue/fakeClock';
 
 const SEED = Number(process.env.QUEUE_TEST_SEED ?? 1);
 const SEQUENCE_COUNT = 500;

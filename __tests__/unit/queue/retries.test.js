@@ -1,12 +1,8 @@
-import {MAX_REPORTS_PER_DAY} from '@tidypin/domain';
+import {MAX_REPORTS_PER_DAY, MINUTE_MS} from '@tidypin/domain';
 import {enterForeground} from '../../../src/store/deviceSlice';
 import {retryQueueItem} from '../../../src/store/queue';
 import {createQueueHarness} from '../../support/queue/createQueueHarness';
-import {
-  advanceTime,
-  MINUTE_MS,
-  setUpFakeClock,
-} from '../../support/queue/fakeClock';
+import {advanceTime, setUpFakeClock} from '../../support/queue/fakeClock';
 
 setUpFakeClock();
 

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
+import {DAY_MS} from '@tidypin/domain';
 import {createOrganisationMember} from '../../../__tests__/support/organisations';
 import {getImportReference} from '../../../functions/src/binImports/references';
 
-const DAY_MS = 86_400_000;
 const STREETS = ['Rue Oberkampf', 'Quai de Valmy', 'Boulevard Voltaire'];
 const TYPES = ['Verre', 'Emballages', 'Verre', 'Papier', 'Compost'];
 

@@ -3,8 +3,7 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../hooks/useConfirm';
 import {useConfirmDiscard} from '../../hooks/useConfirmDiscard';
-
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+import {isBackAction} from '../../utils/isBackAction';
 
 /**
  * Turns "back" into onPreviousStep, if there is one, and otherwise asks before work is lost.
@@ -38,7 +37,7 @@ export function useImportExit({
   usePreventRemove(!isDone, async ({data: {action}}) => {
     if (isClosing.current) {
       navigation.dispatch(action);
-    } else if (onPreviousStep && BACK_ACTION_TYPES.includes(action.type)) {
+    } else if (onPreviousStep && isBackAction(action)) {
       onPreviousStep();
     } else if (await confirmExit()) {
       navigation.dispatch(action);

@@ -1,12 +1,13 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {MAX_REPORT_PHOTO_COUNT} from '@tidypin/domain';
 import {useEffect, useEffectEvent} from 'react';
+import {StepHeader} from '../../components/StepHeader';
 import {usePosition} from '../../hooks/usePosition';
+import {isBackAction} from '../../utils/isBackAction';
 import {CategoriesStep} from './CategoriesStep';
 import {shouldPinFollowFix} from './draftRules';
 import {LocationStep} from './LocationStep';
 import {PhotosStep} from './PhotosStep';
-import {StepHeader} from '../../components/StepHeader';
 import {usePhotoPicker} from './usePhotoPicker';
 
 const STEP_COMPONENTS = {
@@ -17,7 +18,6 @@ const STEP_COMPONENTS = {
 const STEP_NAMES = Object.keys(STEP_COMPONENTS);
 // The last step is the result screen.
 const STEP_COUNT = STEP_NAMES.length + 1;
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 function addPhoto(draft, fileName) {
   const photoFileNames = [...draft.photoFileNames, fileName].slice(
@@ -67,7 +67,7 @@ export function ReportForm({title, draft, updateDraft, onExit, ...stepProps}) {
   useEffect(() => movePinToFix(), [preciseFix, draft.capturedAt]);
 
   usePreventRemove(true, ({data: {action}}) => {
-    if (!BACK_ACTION_TYPES.includes(action.type)) {
+    if (!isBackAction(action)) {
       navigation.dispatch(action);
     } else if (stepIndex > 0) {
       setFields({step: STEP_NAMES[stepIndex - 1]});

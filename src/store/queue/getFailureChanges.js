@@ -1,6 +1,5 @@
-import {DAY_MS} from '@tidypin/domain';
+import {DAY_MS, MINUTE_MS} from '@tidypin/domain';
 
-const MINUTE_MS = 60_000;
 const BACKOFF_DELAYS_MS = [1, 5, 30, 30].map(minutes => minutes * MINUTE_MS);
 
 const QUOTA_REASONS = ['daily-limit-reached', 'upload-limit-reached'];
