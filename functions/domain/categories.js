@@ -6,11 +6,6 @@ export function compareCategoryPriority(first, second) {
   );
 }
 
-/** Returns the category that decides a report's pin colour and sort position. */
-export function getPrimaryCategory(categories) {
-  return [...categories].sort(compareCategoryPriority)[0];
-}
-
 export function hasHazardousCategory(categories) {
   return categories.some(category => category.hazardous);
 }

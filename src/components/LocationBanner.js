@@ -4,7 +4,7 @@ import {Banner} from './Banner';
 import {PermissionBanner} from './PermissionBanner';
 
 /** Explains why a usePosition has no precise fix. deniedMessage says what works without one. */
-export function LocationBanner({location, deniedMessage, style}) {
+export function LocationBanner({location, deniedMessage}) {
   const {t} = useTranslation();
   const {permissions} = useServices();
 
@@ -14,7 +14,6 @@ export function LocationBanner({location, deniedMessage, style}) {
         permission={location.permission}
         icon="map-marker-off-outline"
         message={deniedMessage}
-        style={style}
       />
     );
   }
@@ -26,7 +25,6 @@ export function LocationBanner({location, deniedMessage, style}) {
         message={t(`errors.location-${location.status}`)}
         actionLabel={t('common.tryAgain')}
         onAction={location.retry}
-        style={style}
       />
     );
   }
@@ -38,7 +36,6 @@ export function LocationBanner({location, deniedMessage, style}) {
         message={t('common.location.approximate')}
         actionLabel={t('common.openSettings')}
         onAction={permissions.openSettings}
-        style={style}
       />
     );
   }

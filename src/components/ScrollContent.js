@@ -5,7 +5,7 @@ import {spacing} from '../theme';
 import {PullToRefresh} from './PullToRefresh';
 
 /** A screen's scrolling body, with the gutter, gaps between children and bottom clearance. */
-export function ScrollContent({onRefresh, contentStyle, ...scrollViewProps}) {
+export function ScrollContent({onRefresh, ...scrollViewProps}) {
   const bottomInset = useBottomInset();
   const focusScrollProps = useFocusedInputScroll();
 
@@ -17,7 +17,6 @@ export function ScrollContent({onRefresh, contentStyle, ...scrollViewProps}) {
       contentContainerStyle={[
         styles.content,
         {paddingBottom: bottomInset + spacing.lg},
-        contentStyle,
       ]}
       {...scrollViewProps}
     />

@@ -3,11 +3,10 @@ import {StyleSheet} from 'react-native';
 import {colors, radii} from '../theme';
 import {Photo} from './Photo';
 
-export function SponsorLogo({uri, size = 40, label}) {
+export function SponsorLogo({uri, size = 40}) {
   return (
     <Photo
       uri={getThumbnailUrl(uri)}
-      label={label}
       resizeMode="contain"
       color={colors.outline}
       iconSize={size / 2}

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 
-export const SLOW_THRESHOLD_MS = 15_000;
+const SLOW_THRESHOLD_MS = 15_000;
 
 /** Returns true once isPending has been true for 15 s. A new attemptId restarts the timer. */
 export function useIsSlow(isPending, attemptId) {

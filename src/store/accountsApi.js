@@ -11,7 +11,7 @@ import {
 } from '../services/firebase/users';
 import {api} from './api';
 
-export const accountsApi = api.injectEndpoints({
+const accountsApi = api.injectEndpoints({
   endpoints: build => ({
     signIn: build.mutation({
       query:

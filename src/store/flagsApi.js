@@ -1,7 +1,7 @@
 import {callFunction} from '../services/firebase/callFunction';
 import {api} from './api';
 
-export const flagsApi = api
+const flagsApi = api
   .enhanceEndpoints({addTagTypes: ['Flags']})
   .injectEndpoints({
     endpoints: build => ({

@@ -67,7 +67,7 @@ async function checkBins(bins, territoryBBox) {
 }
 
 /** Stores one batch of an import and returns the import's total so far. A replay adds nothing. */
-export async function handleImportBins({caller, input, now}) {
+async function handleImportBins({caller, input, now}) {
   const {importId, fileName, kind, bins, isLastBatch} = input;
   const {orgId} = caller;
   await checkBins(bins, caller.organisation.territoryBBox);

@@ -5,7 +5,7 @@ import {describeTable} from './mapping/describeTable.js';
 import {readActiveCategories} from './readActiveCategories.js';
 import {FILE_FUNCTION_OPTIONS, readBinFile} from './readBinFile.js';
 
-export async function handleInspectBinFile({caller, input}) {
+async function handleInspectBinFile({caller, input}) {
   const table = await readBinFile(input.fileBase64);
   return describeTable(table, {
     territoryBBox: caller.organisation.territoryBBox,

@@ -47,10 +47,7 @@ function checkColumnIndexes(
 }
 
 /** Writes nothing. `bins` holds only the rows that no earlier import has added. */
-export async function handlePreviewBinImport({
-  caller,
-  input: {fileBase64, mapping},
-}) {
+async function handlePreviewBinImport({caller, input: {fileBase64, mapping}}) {
   const {columnNames, rows} = await readBinFile(fileBase64);
   checkColumnIndexes(mapping, columnNames.length);
   const {bins, rejectedRows, shortenedNoteCount} = convertRows(

@@ -7,7 +7,7 @@ import {requireVerifiedMember} from '../organisations/requireVerifiedMember.js';
 import {getImportReference} from './references.js';
 
 /** Deletes one batch of an import's bins. The app repeats the call until isDone. */
-export async function handleUndoBinImport({caller, input: {importId}}) {
+async function handleUndoBinImport({caller, input: {importId}}) {
   const importReference = getImportReference(caller.orgId, importId);
   const importSnapshot = await importReference.get();
   if (!importSnapshot.exists) {
