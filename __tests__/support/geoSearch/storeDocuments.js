@@ -1,21 +1,13 @@
 import {runWithoutTriggers} from '../../../dev/emulators/runWithoutTriggers';
-import {firestore} from '../../../functions/src/core/firebase';
-
-const BATCH_SIZE = 500;
+import {writeDocuments} from '../writeDocuments';
 
 /** Writes each `{id, ...fields}` of documentsByCollection directly, with no points, counters or triggers. */
 export function storeDocuments(documentsByCollection) {
   return runWithoutTriggers(async () => {
     for (const [name, documents] of Object.entries(documentsByCollection)) {
-      for (let offset = 0; offset < documents.length; offset += BATCH_SIZE) {
-        const batch = firestore.batch();
-        documents
-          .slice(offset, offset + BATCH_SIZE)
-          .forEach(({id, ...fields}) =>
-            batch.set(firestore.collection(name).doc(id), fields),
-          );
-        await batch.commit();
-      }
+      await writeDocuments(
+        documents.map(({id, ...fields}) => [`${name}/${id}`, fields]),
+      );
     }
   });
 }

@@ -1,8 +1,6 @@
+import {MAX_CATEGORY_COUNT} from '@tidypin/domain';
 import {z} from 'zod';
 import {documentIdSchema} from '../core/schemas.js';
-
-// The limit that firestore.rules sets for a bin.
-const MAX_CATEGORY_COUNT = 30;
 
 export const categoryIdsSchema = z
   .array(documentIdSchema)

@@ -2,6 +2,7 @@ import {
   getGeohash,
   getLocatorPoints,
   hasHazardousCategory,
+  MAX_CATEGORY_COUNT,
   MAX_REPORT_PHOTO_COUNT,
   MAX_REPORTS_PER_DAY,
 } from '@tidypin/domain';
@@ -32,8 +33,6 @@ import {
   writeReportState,
 } from './reportState.js';
 
-const MAX_REPORT_CATEGORY_COUNT = 30;
-
 const REPORT_QUOTA = {
   name: 'reports',
   limit: MAX_REPORTS_PER_DAY,
@@ -54,7 +53,7 @@ function createSetSchema(itemSchema, maxCount) {
 const schema = z.strictObject({
   clientId: z.guid(),
   photoUrls: createSetSchema(mediaUrlSchema, MAX_REPORT_PHOTO_COUNT),
-  categoryIds: createSetSchema(documentIdSchema, MAX_REPORT_CATEGORY_COUNT),
+  categoryIds: createSetSchema(documentIdSchema, MAX_CATEGORY_COUNT),
   lat: latitudeSchema,
   lon: longitudeSchema,
   comment: commentSchema.optional(),
