@@ -21,7 +21,7 @@ async function fillSignUpForm(email = 'noor@example.org') {
 
 const findCaptureButton = () =>
   screen.findByRole('button', {name: 'Trash found'});
-const tickConsent = () => pressControl('checkbox', /^I accept the terms/);
+const toggleConsent = () => pressControl('checkbox', /^I accept the terms/);
 
 beforeEach(resetEmulators);
 
@@ -71,7 +71,7 @@ describe('sign-in', () => {
     ).toBeOnTheScreen();
   });
 
-  test('survives a restart', async () => {
+  test('persists across a restart', async () => {
     const {restartApp} = await renderApp({user: await createUser()});
 
     await restartApp();
@@ -106,7 +106,7 @@ describe('sign-up', () => {
     await pressButton(/^Country/);
     await fillField('Search', 'moroc');
     await pressControl('radio', 'Morocco');
-    await tickConsent();
+    await toggleConsent();
 
     await pressButton('Sign up');
     await findCaptureButton();
@@ -137,7 +137,7 @@ describe('sign-up', () => {
     const {email} = await createUser();
     await renderApp();
     await fillSignUpForm(email);
-    await tickConsent();
+    await toggleConsent();
 
     await pressButton('Sign up');
 
@@ -157,7 +157,7 @@ describe('sign-up', () => {
     await renderApp({user: await createAuthUser()});
 
     await fillField('Display name', 'Noor B.');
-    await tickConsent();
+    await toggleConsent();
     await pressButton('Continue');
 
     expect(await findCaptureButton()).toBeOnTheScreen();

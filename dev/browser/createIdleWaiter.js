@@ -1,10 +1,10 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 
-const QUIET_PERIOD_MS = 500;
+const IDLE_PERIOD_MS = 500;
 const POLL_INTERVAL_MS = 100;
 const IDLE_TIMEOUT_MS = 45_000;
 // A spinner with no request behind it is either waiting for Firestore or meant to stay.
-const SPINNER_QUIET_PERIOD_MS = 4000;
+const SPINNER_IDLE_PERIOD_MS = 4000;
 const SPINNER_SELECTOR = '[role=progressbar]:not([aria-valuenow]):visible';
 
 function isLongPoll(request) {
@@ -42,10 +42,10 @@ export function createIdleWaiter(page) {
       }
       previousText = text;
 
-      const quietMs = Date.now() - lastActivityTime;
+      const idleMs = Date.now() - lastActivityTime;
       const isIdle =
-        quietMs > SPINNER_QUIET_PERIOD_MS ||
-        (quietMs > QUIET_PERIOD_MS &&
+        idleMs > SPINNER_IDLE_PERIOD_MS ||
+        (idleMs > IDLE_PERIOD_MS &&
           (isSpinnerExpected ||
             (await page.locator(SPINNER_SELECTOR).count()) === 0));
       if (isIdle) {

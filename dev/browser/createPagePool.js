@@ -1,5 +1,5 @@
 /**
- * Hands out pages on the preview's origin, each with empty storage of its own. A released page is
+ * Provides pages on the preview's origin, each with empty storage of its own. A released page is
  * reused, because a new browser context costs about as much as loading the app.
  */
 export function createPagePool({browser, url, pixelRatio}) {

@@ -17,20 +17,21 @@ export function createPhoneDriver(page, language) {
       {controlName, values},
     );
 
-  const translate = (name, values) =>
+  const translateText = (name, values) =>
     typeof name === 'string'
-      ? callControl('translate', language, name, values)
+      ? callControl('translateText', language, name, values)
       : name;
 
   /** Prefers an exact match. Of several, the last is in the topmost screen, sheet or dialog. */
   async function findElement(createLocator, name, values) {
-    const text = await translate(name, values);
-    const locate = exact => createLocator(text, exact).filter({visible: true});
-    await locate(false).first().waitFor();
-    const hasExactMatch = (await locate(true).count()) > 0;
+    const text = await translateText(name, values);
+    const getVisibleLocator = exact =>
+      createLocator(text, exact).filter({visible: true});
+    await getVisibleLocator(false).first().waitFor();
+    const hasExactMatch = (await getVisibleLocator(true).count()) > 0;
     return hasExactMatch && typeof text === 'string'
-      ? locate(true).last()
-      : locate(false).first();
+      ? getVisibleLocator(true).last()
+      : getVisibleLocator(false).first();
   }
 
   const findByRole = (role, ...query) =>
@@ -52,7 +53,6 @@ export function createPhoneDriver(page, language) {
 
   return {
     page,
-    translate,
     waitUntilIdle,
     findByRole,
     findByText: (...query) =>

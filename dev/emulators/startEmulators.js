@@ -59,7 +59,7 @@ function waitUntilReady(cliProcess) {
   });
 }
 
-/** Starts Auth, Firestore and Functions. With dataDirectory, their data survives a restart. */
+/** Starts Auth, Firestore and Functions. With dataDirectory, their data persists across restarts. */
 export async function startEmulators({portOffset, dataDirectory}) {
   const configPath = writeConfig(portOffset);
   // The CLI keeps one locator file per project id in TMPDIR, so each set needs its own.

@@ -31,7 +31,7 @@ export function createFakeNetwork() {
     },
     /** The listener receives the server state, which is 'failing' while offline. */
     onConnectionChange: connectionChanges.subscribe,
-    /** Waits out a stall, then resolves with whether a request would reach the server. */
+    /** Waits while the state is 'stalled', then resolves with whether a request would reach the server. */
     async waitForConnection() {
       while (getConnectionState() === 'stalled') {
         await connectionChanges.waitForNext();

@@ -66,7 +66,8 @@ export async function seedReports({now}) {
   const reporters = new Set(plans.map(plan => plan.reporter));
   await Promise.all(
     [...reporters].map(async reporter => {
-      for (const plan of plans.filter(each => each.reporter === reporter)) {
+      const reporterPlans = plans.filter(plan => plan.reporter === reporter);
+      for (const plan of reporterPlans) {
         await submitReport(plan);
         if (plan.cleaner === reporter) {
           await cleanReport(plan);

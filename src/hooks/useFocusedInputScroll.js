@@ -1,7 +1,7 @@
 import {useEffect, useRef} from 'react';
 import {Keyboard, TextInput} from 'react-native';
 
-// Leaves room for the field's error or counter.
+// Reserves space for the field's error or counter.
 const BOTTOM_MARGIN = 40;
 
 /** Returns ScrollView props that reveal the focused input, which iOS omits for a multiline one. */
@@ -10,7 +10,7 @@ export function useFocusedInputScroll() {
   const viewport = useRef({offset: 0, height: 0});
 
   useEffect(() => {
-    function revealLayout(x, y, width, height) {
+    function scrollIntoView(x, y, width, height) {
       const offset = y + height + BOTTOM_MARGIN - viewport.current.height;
       if (offset > viewport.current.offset) {
         scrollViewRef.current?.scrollTo({y: offset});
@@ -21,7 +21,7 @@ export function useFocusedInputScroll() {
     const subscription = Keyboard.addListener('keyboardDidShow', () =>
       TextInput.State.currentlyFocusedInput()?.measureLayout(
         scrollViewRef.current.getInnerViewRef(),
-        revealLayout,
+        scrollIntoView,
       ),
     );
     return () => subscription.remove();

@@ -4,7 +4,7 @@ import {selectReportDelivery} from '../store/queue';
 import {selectUserId} from '../store/sessionSlice';
 import {useDocumentQueryState} from './useDocumentQueryState';
 
-/** An anonymous report names nobody, so only the user's queue or contribution can tell. */
+/** An anonymous report has no reporterId, so this also checks the user's queue and contribution. */
 export function useIsReporter(report) {
   const userId = useSelector(selectUserId);
   const isSentFromQueue = useSelector(state =>

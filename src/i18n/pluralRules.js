@@ -1,4 +1,4 @@
-// Hermes has no Intl.PluralRules, and without it i18next knows only the forms one and other.
+// Hermes has no Intl.PluralRules, and without it i18next supports only the forms one and other.
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/ar.js';
 import '@formatjs/intl-pluralrules/locale-data/de.js';

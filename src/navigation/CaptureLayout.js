@@ -9,7 +9,7 @@ import {colors, floatingShadow, radii, sizes, spacing} from '../theme';
 
 const CAPTION_HEIGHT = 24;
 
-/** Floats the "Trash found" button over a screen, and tells its lists how much room to leave. */
+/** Floats the "Trash found" button over a screen, and provides the bottom inset for its lists. */
 export function CaptureLayout({children}) {
   const {t} = useTranslation();
   const navigation = useNavigation();

@@ -23,7 +23,7 @@ const FEATURE_ROUTES = [
   ...settingsRoutes,
 ];
 
-/** A route that the side menu lists lives in the drawer; every other opens above it. */
+/** A route that the side menu lists belongs to the drawer; every other opens above it. */
 export const MENU_ROUTES = FEATURE_ROUTES.filter(
   route => route.name in MENU_ITEMS,
 );

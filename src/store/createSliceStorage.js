@@ -65,7 +65,7 @@ export function createSliceStorage(storage, {isIrreplaceable}) {
     },
 
     setItem(key, value) {
-      // Writes are chained, so that an older value never lands after a newer one.
+      // Writes are chained, so that an older value never overwrites a newer one.
       if (!readError) {
         lastWrite = lastWrite.then(() => writeValue({key, value}));
       }

@@ -1,7 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {selectUserId} from './sessionSlice';
 
-/** The report that each user is writing. Like the queue, it survives sign-out. */
+/** The report that each user is writing. Like the queue, it persists after sign-out. */
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState: {byUserId: {}},

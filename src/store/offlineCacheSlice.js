@@ -5,7 +5,7 @@ import {endSession} from './sessionSlice';
 export const MAX_CACHE_BYTES = 1_000_000;
 export const MAX_CACHE_ENTRY_COUNT = 200;
 
-/** Opening many reports must not evict the Dashboard, so the most numerous group gives way. */
+/** Opening many reports must not evict the Dashboard, so eviction starts in the largest group. */
 function findEvictionKey(entries) {
   const keysByGroup = {};
   for (const key of Object.keys(entries)) {

@@ -1,6 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-/** Choices that this phone remembers, also after sign-out. */
+/** Preferences persisted on this phone, also after sign-out. */
 export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState: {

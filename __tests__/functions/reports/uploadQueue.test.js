@@ -55,7 +55,7 @@ async function sendReportWithFault(fault) {
   return report;
 }
 
-async function reconnect() {
+async function reconnectAndDrainQueue() {
   app.setIsOnline(false);
   app.setIsOnline(true);
   await waitForEmptyQueue();
@@ -65,7 +65,7 @@ test('three offline reports at one position become three', async () => {
   app.setIsOnline(false);
   await Promise.all([app.sendReport(), app.sendReport(), app.sendReport()]);
 
-  await reconnect();
+  await reconnectAndDrainQueue();
 
   expect(await readCollection('reports')).toHaveLength(3);
 });
@@ -73,7 +73,7 @@ test('three offline reports at one position become three', async () => {
 test('a report whose response was lost is stored and rewarded once', async () => {
   await sendReportWithFault('lost-response');
 
-  await reconnect();
+  await reconnectAndDrainQueue();
 
   expect(await readCollection('reports')).toHaveLength(1);
   expect((await readDocument(`users/${user.id}`)).locatorPoints).toBe(1);
@@ -102,7 +102,7 @@ test('an edit and a cleanup after a lost response both reach the stored report',
     }),
   );
 
-  await reconnect();
+  await reconnectAndDrainQueue();
 
   expect(await readDocument(`reports/${report.id}`)).toMatchObject({
     status: 'cleaned',
@@ -116,7 +116,7 @@ test('an item whose upload was deleted as unused uploads it again', async () => 
   const report = await sendReportWithFault('lost-request');
   await firestore.recursiveDelete(firestore.collection('media'));
 
-  await reconnect();
+  await reconnectAndDrainQueue();
 
   expect(await readCollection('media')).toMatchObject([
     {usedBy: `reports/${report.id}`},
@@ -131,7 +131,7 @@ test('an item over the daily limit is accepted once the day has changed', async 
   expect(error.reason).toBe('daily-limit-reached');
 
   await quota.update({dayId: getDayId(Date.now() - DAY_MS)});
-  await reconnect();
+  await reconnectAndDrainQueue();
 
   expect(await readCollection('reports')).toMatchObject([{id: report.id}]);
 });

@@ -98,7 +98,10 @@ test('accepts a range of 366 days', async () => {
 });
 
 test('accepts the documented example of every parameter', async () => {
-  const examples = operation.parameters.map(each => [each.name, each.example]);
+  const examples = operation.parameters.map(parameter => [
+    parameter.name,
+    parameter.example,
+  ]);
 
   expect((await fetchStats(new URLSearchParams(examples))).status).toBe(200);
 });

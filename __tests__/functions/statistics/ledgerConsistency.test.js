@@ -115,19 +115,19 @@ async function expectStatisticsAndApi(events) {
 
   expectCounts(globalCounts, events);
   for (const categoryId of CATEGORY_IDS) {
-    const matches = events.filter(each =>
-      each.categoryIds.includes(categoryId),
+    const matches = events.filter(event =>
+      event.categoryIds.includes(categoryId),
     );
     expectCounts(globalCounts.categories[categoryId], matches);
     expectCounts(await readTotals({categoryId}), matches);
   }
   for (const countryCode of Object.keys(POSITIONS)) {
-    const matches = events.filter(each => each.countryCode === countryCode);
+    const matches = events.filter(event => event.countryCode === countryCode);
     expectCounts(globalCounts.countries[countryCode], matches);
     expectCounts(await readTotals({countryCode}), matches);
   }
   for (const date of ['2026-04-30', '2026-05-01', '2026-05-02']) {
-    const matches = events.filter(each => each.time.startsWith(date));
+    const matches = events.filter(event => event.time.startsWith(date));
     expectCounts(await readTotals({startDate: date, endDate: date}), matches);
   }
 }

@@ -57,7 +57,7 @@ describe('search', () => {
     expect(screen.getByLabelText(/^Bottles.*140 m away/)).toBeOnTheScreen();
   });
 
-  test('remembers the radius and the filter', async () => {
+  test('persists the radius and the filter', async () => {
     await createReportAt(100, 'Cups');
     await createReportAt(12_000, 'Jars', {categoryIds: ['glass', 'metal']});
     const {services, restartApp} = await renderApp({user});

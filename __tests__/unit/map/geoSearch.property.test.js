@@ -19,8 +19,8 @@ const CENTERS = {
   'the antimeridian': {lat: -16.8, lon: 180},
 };
 
-const CASES = Object.keys(CENTERS).flatMap(place =>
-  SEARCH_RADII_METERS.map(radiusMeters => ({place, radiusMeters})),
+const CASES = Object.keys(CENTERS).flatMap(centerName =>
+  SEARCH_RADII_METERS.map(radiusMeters => ({centerName, radiusMeters})),
 );
 
 // Distances are percentages of the radius. A spread of 0 stacks a group at one position.
@@ -36,10 +36,10 @@ const scenarioArbitrary = fc.record({
   groups: fc.array(groupArbitrary, {minLength: 1, maxLength: 5}),
 });
 
-function createScenario({place, radiusMeters}, {seed, groups}) {
+function createScenario({centerName, radiusMeters}, {seed, groups}) {
   const random = createRandom(seed);
   const toMeters = percent => (radiusMeters * percent) / 100;
-  const scatter = (id, origin, percent) =>
+  const createRandomDocument = (id, origin, percent) =>
     createDocument(
       id,
       origin,
@@ -47,7 +47,7 @@ function createScenario({place, radiusMeters}, {seed, groups}) {
       random.getNumber(0, 360),
     );
 
-  const center = scatter('center', CENTERS[place], 50);
+  const center = createRandomDocument('center', CENTERS[centerName], 50);
   const documents = groups.flatMap((group, groupIndex) => {
     const origin = createDocument(
       'origin',
@@ -56,7 +56,11 @@ function createScenario({place, radiusMeters}, {seed, groups}) {
       group.bearingDegrees,
     );
     return Array.from({length: group.count}, (_, index) =>
-      scatter(`${groupIndex}-${index}`, origin, group.spreadPercent),
+      createRandomDocument(
+        `${groupIndex}-${index}`,
+        origin,
+        group.spreadPercent,
+      ),
     );
   });
   const viewportRegion = getRegionAround(
@@ -86,7 +90,7 @@ function expandSummary({documents, cells}, candidates) {
   return [...documents, ...countedDocuments];
 }
 
-describe.each(CASES)('$radiusMeters m at $place', testCase => {
+describe.each(CASES)('$radiusMeters m at $centerName', testCase => {
   function assertForEachScenario(check) {
     return fc.assert(
       fc.asyncProperty(scenarioArbitrary, scenario =>

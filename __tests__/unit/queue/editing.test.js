@@ -47,7 +47,7 @@ describe('an edit', () => {
     ]);
   });
 
-  test('holds the item back while its form is open', async () => {
+  test('locks the item while its form is open', async () => {
     const app = await createQueueHarness({isOnline: false});
     const report = await app.sendReport();
     app.dispatch(setEditedReportId(report.id));
@@ -140,7 +140,7 @@ describe('a deletion', () => {
     expect(app.requests).toMatchObject([{name: 'upload'}]);
   });
 
-  test('wins over a submission that reaches the server after it', async () => {
+  test('takes precedence over a submission that reaches the server after it', async () => {
     const app = await createQueueHarness();
     app.addFault('submitReport', 'late-request');
     const report = await app.sendReport();

@@ -83,7 +83,7 @@ const stepArbitrary = fc.record({
   command: fc.constantFrom('send', 'addFault', ...Object.keys(COMMANDS)),
   number: fc.nat(11),
   fault: faultArbitrary,
-  // Most steps land before, during or just after a request.
+  // Most steps run before, during or just after a request.
   delayMs: fc.constantFrom(
     ...[0, 0.3, 0.7, 1, 1.7].map(factor => factor * LATENCY_MS),
     1000,
@@ -95,7 +95,9 @@ async function runSteps(app, steps) {
   const reports = [];
   for (const [index, step] of steps.entries()) {
     const report = reports
-      .filter(each => each.userId === app.phone.userId && !each.isDeleted)
+      .filter(
+        ({userId, isDeleted}) => userId === app.phone.userId && !isDeleted,
+      )
       .at(step.number < 9 ? -1 : -2);
     const label = `step-${index}`;
     await COMMANDS[step.command]({...step, app, reports, report, label});

@@ -88,7 +88,7 @@ test('a reconnection ends the backoff', async () => {
   expect(app.server.reports.size).toBe(1);
 });
 
-test('a reconnection does not wait for the request that was cut off', async () => {
+test('a reconnection does not wait for the interrupted request', async () => {
   const {app} = await sendReportWithFault('submitReport', 'no-response');
 
   app.setIsOnline(false);

@@ -105,16 +105,19 @@ describe('several reports', () => {
   test.each([
     ['upload', 1000],
     ['submitReport', 11_000],
-  ])('pass one whose %s is stuck within %i ms', async (name, delayMs) => {
-    const app = await createQueueHarness();
-    app.addFault(name, 'no-response');
-    await app.sendReport();
-    const secondReport = await app.sendReport();
+  ])(
+    'are delayed by an unanswered %s for at most %i ms',
+    async (name, delayMs) => {
+      const app = await createQueueHarness();
+      app.addFault(name, 'no-response');
+      await app.sendReport();
+      const secondReport = await app.sendReport();
 
-    await advanceTime(delayMs);
+      await advanceTime(delayMs);
 
-    expect([...app.server.reports.keys()]).toEqual([secondReport.id]);
-  });
+      expect([...app.server.reports.keys()]).toEqual([secondReport.id]);
+    },
+  );
 });
 
 describe('a cleanup', () => {

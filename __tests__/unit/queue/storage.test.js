@@ -75,7 +75,7 @@ describe('a stored queue', () => {
     );
   });
 
-  test('survives a launch that cannot read it, with its photos', async () => {
+  test('is preserved by a launch that cannot read it, with its photos', async () => {
     const app = await createQueueHarness({isOnline: false});
     const report = await app.sendReport();
     app.phone.unreadableKey = QUEUE_KEY;

@@ -10,7 +10,7 @@ function encodeBase64(blob) {
   });
 }
 
-/** Keeps photos in Cache Storage, so that they survive a reload, and cache files in memory. */
+/** Keeps photos in Cache Storage, so that they persist across reloads, and cache files in memory. */
 export async function createBrowserFileSystem() {
   const photoCache = await window.caches.open('photos');
   const photoUris = new Map();

@@ -50,7 +50,7 @@ export function createPhoneControls(services) {
     async signIn({email, password}) {
       await signInWithEmailAndPassword(services.firebase.auth, email, password);
     },
-    translate(language, text, values) {
+    translateText(language, text, values) {
       const i18n = createI18n(language);
       return i18n.exists(text, values) ? i18n.t(text, values) : text;
     },

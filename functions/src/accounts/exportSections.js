@@ -19,7 +19,9 @@ function createReportRecord(snapshot, {isReporter, isCleaner}) {
 
 async function createContributionRecords(contributions) {
   const reports = await firestore.getAll(
-    ...contributions.map(each => getReportReference(each.get('reportId'))),
+    ...contributions.map(contribution =>
+      getReportReference(contribution.get('reportId')),
+    ),
   );
   return contributions.map((contribution, index) => ({
     ...serializeDocument(contribution),

@@ -62,7 +62,8 @@ export function applyContribution(state, contribution) {
 
 async function readUsersById(transaction, contributions) {
   const usersById = new Map();
-  for (const userId of new Set(contributions.map(each => each.userId))) {
+  const userIds = new Set(contributions.map(({userId}) => userId));
+  for (const userId of userIds) {
     const snapshot = await transaction.get(firestore.doc(`users/${userId}`));
     usersById.set(userId, snapshot.data());
   }

@@ -9,7 +9,7 @@ import {colors, radii, spacing} from '../../theme';
 import {PhotoPickerBanner} from './PhotoPickerBanner';
 import {PhotoSourceTile} from './PhotoSourceTile';
 
-/** A large preview above the thumbnails and, while there is room, the camera and gallery tiles. */
+/** A large preview above the thumbnails and, below the photo limit, the camera and gallery tiles. */
 export function PhotoEditor({fileNames, maxCount, photoPicker, onRemove}) {
   const {t} = useTranslation();
   const {fileSystem} = useServices();

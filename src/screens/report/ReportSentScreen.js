@@ -49,7 +49,7 @@ export function ReportSentScreen({navigation, route}) {
       ),
   };
 
-  function leaveForOthers() {
+  function closeScreen() {
     navigation.popTo('Main');
     dispatch(requestNotificationsOnce());
   }
@@ -82,7 +82,7 @@ export function ReportSentScreen({navigation, route}) {
       <Button
         variant="secondary"
         label={t('report.sent.leave')}
-        onPress={leaveForOthers}
+        onPress={closeScreen}
       />
       <ReportAnotherButton />
     </DeliveryResult>

@@ -9,7 +9,7 @@ const CANCELLATION_CODES = [
 /** sizeBytes is null when the file's provider does not report a size. */
 async function pickDocument() {
   try {
-    // No type filter: providers label CSV inconsistently, and most do not know GeoJSON.
+    // No type filter: providers label CSV inconsistently, and most do not recognise GeoJSON.
     const [{uri, name, size}] = await pick({mode: 'import'});
     return {uri, fileName: name ?? uri.split('/').at(-1), sizeBytes: size};
   } catch (error) {

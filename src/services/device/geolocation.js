@@ -67,7 +67,7 @@ function watchPosition(onPosition, onError) {
       interval: WATCH_INTERVAL_MS,
     },
   );
-  // Watchers share one native observer that has no timeout and is silent until the phone moves.
+  // Watchers share one native observer that has no timeout and emits nothing until the phone moves.
   getCurrentPosition().then(
     position => needsInitialResult && onPosition(position),
     error => needsInitialResult && onError(error),

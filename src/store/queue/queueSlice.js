@@ -3,7 +3,7 @@ import {setIsOnline} from '../deviceSlice';
 
 const adapter = createEntityAdapter();
 
-/** The items of every account on this phone, oldest first. It is persisted and survives sign-out. */
+/** The items of every account on this phone, oldest first. It is persisted, also after sign-out. */
 export const queueSlice = createSlice({
   name: 'queue',
   initialState: adapter.getInitialState(),

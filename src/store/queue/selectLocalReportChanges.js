@@ -39,7 +39,7 @@ export function toLocalReport(item) {
   };
 }
 
-function closesReport(item) {
+function hasCleanupOrDeletion(item) {
   return !item.isFailed && (item.isDeleted || item.cleanup !== null);
 }
 
@@ -49,7 +49,7 @@ export const selectLocalReportChanges = createSelector(
   (items, removedReportIds) => ({
     reports: items.filter(isOwnSubmission).map(toLocalReport),
     closedReportIds: [
-      ...items.filter(closesReport).map(item => item.reportId),
+      ...items.filter(hasCleanupOrDeletion).map(item => item.reportId),
       ...removedReportIds,
     ],
   }),

@@ -7,7 +7,7 @@ function compareScores(first, second) {
 
 /**
  * Returns the item with the highest scores, or undefined if there are no items. getScores returns
- * numbers or booleans, most significant first. The earliest item wins a tie.
+ * numbers or booleans, most significant first. A tie returns the first item.
  */
 export function findBest(items, getScores) {
   return items

@@ -53,7 +53,7 @@ export function MapControls({aroundMe, style}) {
             isFloating
             icon="crosshairs-gps"
             label={t('map.recenter')}
-            onPress={aroundMe.recenter}
+            onPress={aroundMe.recenterMap}
           />
         )}
       </View>

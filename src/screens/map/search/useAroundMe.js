@@ -63,7 +63,7 @@ export function useAroundMe(listedLayer) {
     ? getDistanceMeters(center, viewport.center) > minOffsetMeters
     : !isAwaitingFix;
 
-  function recenter() {
+  function recenterMap() {
     setChosenCenter(null);
     viewport.moveTo(getCircleRegion(location.position));
   }
@@ -81,6 +81,6 @@ export function useAroundMe(listedLayer) {
     ),
     canSearchViewport,
     searchViewport: () => setChosenCenter(viewport.center),
-    recenter,
+    recenterMap,
   };
 }
