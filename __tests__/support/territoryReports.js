@@ -1,10 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {DAY_MS, getGeohash} from '@tidypin/domain';
 import {DEMO_POSITION} from '../../dev/seed/demoAccounts';
-import {firestore} from '../../functions/src/core/firebase';
 import {getGeohashPrefixes} from '../../functions/src/organisations/geohashPrefixes';
+import {writeDocuments} from './writeDocuments';
 
-const BATCH_SIZE = 500;
 const CATEGORY_IDS = [
   'plastic',
   'glass',
@@ -72,13 +71,9 @@ export function buildRandomReports(
 
 /** Writes report documents directly, with no points or counters. */
 export async function storeReports(reports) {
-  for (let index = 0; index < reports.length; index += BATCH_SIZE) {
-    const batch = firestore.batch();
-    for (const report of reports.slice(index, index + BATCH_SIZE)) {
-      batch.set(firestore.doc(`reports/${report.clientId}`), report);
-    }
-    await batch.commit();
-  }
+  await writeDocuments(
+    reports.map(report => [`reports/${report.clientId}`, report]),
+  );
 }
 
 function countByStatus(reports) {

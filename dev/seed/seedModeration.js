@@ -1,4 +1,4 @@
-import {DAY_MS, getDayId} from '@tidypin/domain';
+import {DAY_MS, getDayId, HOUR_MS} from '@tidypin/domain';
 import {handleSaveCompetition} from '../../functions/src/admin/competitions/saveCompetition';
 import {createActionLogger} from '../../functions/src/admin/defineAdminCallable';
 import {handleDismissFlags} from '../../functions/src/admin/moderation/dismissFlags';
@@ -12,8 +12,6 @@ import {
   DEMO_REPORT_IDS,
 } from './demoAccounts';
 import {storeMessage} from './storeMessage';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 const {amina, chloe, giulia, ines, jonas, marc, rafael} = COMMUNITY_ACCOUNTS;
 

@@ -35,7 +35,7 @@ function definePagedQuery(build, providedTag, fetchItems) {
   });
 }
 
-export const adminApi = api
+const adminApi = api
   .enhanceEndpoints({
     addTagTypes: [
       'AuditLog',

@@ -80,12 +80,14 @@ test('lets only the applicant remove a member', async () => {
 });
 
 test("does not remove another organisation's member", async () => {
-  const outsider = await createOrganisationMember();
+  const otherOrganisationMember = await createOrganisationMember();
 
-  await applicant.call('removeMember', {userId: outsider.id});
+  await applicant.call('removeMember', {userId: otherOrganisationMember.id});
 
-  expect(await readDocument(`users/${outsider.id}`)).toMatchObject({
-    orgId: outsider.orgId,
+  expect(
+    await readDocument(`users/${otherOrganisationMember.id}`),
+  ).toMatchObject({
+    orgId: otherOrganisationMember.orgId,
   });
 });
 

@@ -4,7 +4,7 @@ import {syncClaims} from '../core/userAccess.js';
 import {queryInvitations} from './invitations.js';
 import {queryMembers, writeMembership} from './membership.js';
 
-/** Its bins still stand in the street and stay on the map, but nobody is left to close an incident. */
+/** Keeps the bins active, and closes the incidents because no member remains to close them. */
 async function dissolveOrganisation(transaction, organisation, now) {
   if (isApplication(organisation.data())) {
     transaction.delete(organisation.ref);

@@ -19,7 +19,7 @@ const schema = createTargetSchema(targetType => ({
  * Each action commits with its own audit entry and is skipped if already applied, so a retry
  * completes an interrupted call. Flags are resolved last, so the target stays queued until then.
  */
-export async function handleModerateTarget({input, now, logAction}) {
+async function handleModerateTarget({input, now, logAction}) {
   const {actions, reason} = input;
   const {authorId, cleanerId} = await readContributorIds(input);
 

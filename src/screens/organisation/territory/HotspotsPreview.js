@@ -22,7 +22,7 @@ import {getTerritoryAspectRatio} from '../../../utils/territoryGeometry';
 
 const MAX_HOTSPOT_COUNT = 8;
 
-// The most room, in points, that the territory has in the preview.
+// The maximum size of the territory in the preview, in points.
 const OUTLINE_WIDTH = 280;
 const OUTLINE_HEIGHT = 160;
 
