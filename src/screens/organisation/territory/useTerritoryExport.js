@@ -3,6 +3,7 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useIsSlow} from '../../../hooks/useIsSlow';
 import {useServices} from '../../../hooks/useServices';
 import {useExportTerritoryPageMutation} from '../../../store/organisationsApi';
+import {writePagedFile} from '../../../utils/writePagedFile';
 
 const MIME_TYPES = {csv: 'text/csv', geojson: 'application/geo+json'};
 
@@ -23,17 +24,17 @@ export function useTerritoryExport({dateRange, onExported}) {
     setRowCount(0);
 
     const fileName = `tidypin-reports-${dateRange.startDate}-${dateRange.endDate}.${format}`;
-    const uri = await fileSystem.writeCacheFile(fileName, '');
-    let cursor = null;
-    do {
-      const page = await exportPage({...dateRange, format, cursor}).unwrap();
-      if (signal.aborted) {
-        return;
-      }
-      await fileSystem.appendCacheFile(fileName, page.text);
-      setRowCount(count => count + page.rowCount);
-      cursor = page.nextCursor;
-    } while (cursor);
+    const uri = await writePagedFile({
+      fetchPage: cursor => exportPage({...dateRange, format, cursor}).unwrap(),
+      serializePage: page => page.text,
+      fileSystem,
+      fileName,
+      signal,
+      onPageWritten: page => setRowCount(count => count + page.rowCount),
+    });
+    if (uri === null) {
+      return;
+    }
 
     await share.shareFile({uri, fileName, mimeType: MIME_TYPES[format]});
     onExported();
