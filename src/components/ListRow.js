@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, spacing} from '../theme';
 import {joinDetails} from '../utils/joinDetails';
@@ -18,6 +19,7 @@ export function ListRow({
   style,
   ...touchableProps
 }) {
+  const {t} = useTranslation();
   const content = (
     <>
       {start ?? (icon && <Icon name={icon} color={iconColor} />)}
@@ -45,7 +47,11 @@ export function ListRow({
   }
   return (
     <Touchable
-      label={joinDetails(title, description)}
+      // A display name is '' until it has loaded.
+      label={joinDetails(
+        title === '' ? t('common.loading') : title,
+        description,
+      )}
       onPress={() => onPress()}
       style={[styles.row, style]}
       {...touchableProps}>
