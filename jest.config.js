@@ -9,6 +9,7 @@ const ESM_PACKAGES = [
   '@reduxjs/toolkit',
   '@rapideditor',
   'color.*',
+  'iconv-lite',
   'immer',
   'react-redux',
   'supercluster',
@@ -83,6 +84,10 @@ function addEmulators(config) {
     setupFiles: [
       '<rootDir>/dev/emulators/selectTestEmulators.js',
       ...(config.setupFiles ?? []),
+    ],
+    setupFilesAfterEnv: [
+      ...(config.setupFilesAfterEnv ?? []),
+      '<rootDir>/__tests__/support/jest/failOnMissingIndex.js',
     ],
   };
 }

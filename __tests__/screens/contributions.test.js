@@ -21,7 +21,7 @@ beforeEach(async () => {
 
 async function openContributions() {
   const app = await renderApp({user, route: 'Contributions'});
-  await waitUntilStored(app.services, 'offlineCache', 'contributions/');
+  await waitUntilStored(app.services, 'contributions/');
   return app;
 }
 

@@ -8,7 +8,7 @@ import {renderApp} from '../support/renderApp';
 import {openLocationStep, sendReport} from '../support/reportFlow';
 import {createReport, offsetPosition} from '../support/reports';
 import {createUser} from '../support/users';
-import {waitUntil} from '../support/waitUntil';
+import {waitUntilStored} from '../support/waitUntilStored';
 
 const OTHER_POSITION = offsetPosition(DEMO_POSITION, 80);
 
@@ -180,9 +180,7 @@ describe('drafts', () => {
     await pressButton('Trash found');
     await pressControl('checkbox', 'Glass');
     await fillField('Comment (optional)', 'Jars by the bench');
-    await waitUntil(async () =>
-      (await services.storage.getItem('tidypin:drafts')).includes('Jars'),
-    );
+    await waitUntilStored(services, 'Jars by the bench');
 
     await restartApp();
     await pressButton('Continue');

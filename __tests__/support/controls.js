@@ -1,8 +1,12 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {expectAccessibleControls} from './expectAccessibleControls';
 
 /** Waits until the control is on screen and enabled, then presses it. */
 export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, {name, disabled: false}));
+  const control = await screen.findByRole(role, {name, disabled: false});
+  // The press may close this step or sheet before the check at the end of the test.
+  expectAccessibleControls();
+  fireEvent.press(control);
 }
 
 export function pressButton(name) {
