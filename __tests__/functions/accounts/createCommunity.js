@@ -60,7 +60,6 @@ export async function createCommunity() {
   await setOrganisationStatus(orgId, 'verified');
   const {code} = await user.call('createInvitation');
   await otherUser.call('redeemInvitation', {code});
-  await user.call('createInvitation');
 
   const ownReport = await createActivity(user, otherUser);
   const cleanedReport = await createActivity(otherUser, user);
@@ -73,6 +72,8 @@ export async function createCommunity() {
   const unrelatedMessage = await createMessage(otherUser, admin);
   await admin.call('suspendUser', {userId: user.id, reason: 'spam'});
   await admin.call('reinstateUser', {userId: user.id});
+  // A suspension deletes open invitations, so this one comes after it.
+  await user.call('createInvitation');
 
   return {
     user,
