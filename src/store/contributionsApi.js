@@ -18,8 +18,15 @@ export const contributionsApi = api.injectEndpoints({
       infiniteQueryOptions: CURSOR_PAGING,
       query:
         ({queryArg: selection, pageParam: cursor}) =>
-        ({firebase, userId}) =>
-          fetchContributionsPage(firebase, userId, selection, cursor),
+        async ({firebase, userId}) => ({
+          requestedAt: Date.now(),
+          ...(await fetchContributionsPage(
+            firebase,
+            userId,
+            selection,
+            cursor,
+          )),
+        }),
       providesTags: ['Reports'],
     }),
     updateReport: build.mutation({

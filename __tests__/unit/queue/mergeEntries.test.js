@@ -27,7 +27,7 @@ async function sendAcceptedReport() {
 test('an accepted report is listed while the page predates it', async () => {
   const {report, getEntries} = await sendAcceptedReport();
 
-  expect(getEntries({contributions: [], syncedAt: 1})).toMatchObject([
+  expect(getEntries({contributions: [], requestedAt: 1})).toMatchObject([
     {id: report.id, locatorPoints: 1, queueItem: null},
   ]);
 });
@@ -35,7 +35,7 @@ test('an accepted report is listed while the page predates it', async () => {
 test('a page read after the acceptance decides alone', async () => {
   const {getEntries} = await sendAcceptedReport();
 
-  expect(getEntries({contributions: [], syncedAt: Date.now()})).toEqual([]);
+  expect(getEntries({contributions: [], requestedAt: Date.now()})).toEqual([]);
 });
 
 test('a stored report and its queued cleanup share one entry, without cleaner points', async () => {
@@ -55,5 +55,5 @@ test('a report that the queue removed leaves a page that predates the removal', 
   await app.dispatch(deleteQueuedReport(report.id));
   await advanceTime();
 
-  expect(getEntries({syncedAt: 1})).toEqual([]);
+  expect(getEntries({requestedAt: 1})).toEqual([]);
 });

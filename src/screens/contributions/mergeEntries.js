@@ -39,12 +39,12 @@ function createLocalEntry(item, storedEntry = {}) {
 }
 
 /**
- * Overlays the contributions that were read at syncedAt with the queue's latestItems. An item that
- * completed after that read still applies, so that its card does not vanish until the next one.
+ * Overlays the contributions that were requested at requestedAt with the queue's latestItems. An item that
+ * completed after that request still applies, so that its card does not vanish until the next one.
  */
 export function mergeEntries({
   contributions,
-  syncedAt = 0,
+  requestedAt = 0,
   latestItems,
   removedReportIds,
 }) {
@@ -52,7 +52,7 @@ export function mergeEntries({
     contributions.map(createStoredEntry).map(entry => [entry.id, entry]),
   );
   const unsyncedItems = latestItems.filter(
-    item => !item.completedAt || item.completedAt > syncedAt,
+    item => !item.completedAt || item.completedAt > requestedAt,
   );
   for (const item of unsyncedItems) {
     const entry = createLocalEntry(item, entriesById.get(item.reportId));

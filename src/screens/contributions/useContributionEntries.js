@@ -20,10 +20,8 @@ function useContributionsQuery(selection) {
     selection.sortKey === 'category'
       ? [...categories].sort(compareCategoryPriority).map(({id}) => id)
       : null;
-  const query = usePagedQueryState(
-    useGetContributionsInfiniteQuery({...selection, categoryIds}),
-    {cacheKey: getCacheKey(selection)},
-  );
+  const result = useGetContributionsInfiniteQuery({...selection, categoryIds});
+  const query = usePagedQueryState(result, {cacheKey: getCacheKey(selection)});
   const defaultPage = useSelector(state =>
     selectCacheEntry(state, getCacheKey(DEFAULT_SELECTION)),
   );
@@ -35,7 +33,7 @@ function useContributionsQuery(selection) {
     defaultPage?.data.some(item => matchesStatus(item, selection.status));
   return canUseDefaultPage
     ? {...query, data: defaultPage.data, syncedAt: defaultPage.syncedAt}
-    : query;
+    : {...query, requestedAt: result.currentData?.pages[0].requestedAt};
 }
 
 function matchesStatus(entry, status) {
@@ -47,17 +45,23 @@ export function useContributionEntries(selection) {
   const query = useContributionsQuery(selection);
   const latestItems = useSelector(selectLatestItems);
   const removedReportIds = useSelector(selectRemovedReportIds);
-  const {data: contributions, syncedAt} = query;
+  const {data: contributions, requestedAt = query.syncedAt} = query;
 
   const entries = useMemo(
     () =>
       mergeEntries({
         contributions: contributions ?? [],
-        syncedAt,
+        requestedAt,
         latestItems,
         removedReportIds,
       }).filter(entry => matchesStatus(entry, selection.status)),
-    [contributions, syncedAt, latestItems, removedReportIds, selection.status],
+    [
+      contributions,
+      requestedAt,
+      latestItems,
+      removedReportIds,
+      selection.status,
+    ],
   );
 
   // Queued items show even if the server has never answered.
