@@ -96,6 +96,8 @@ module.exports = {
   // Each worker has its own set of emulators.
   maxWorkers: os.availableParallelism() >= 4 ? 3 : 2,
   testTimeout: 180_000,
+  // Each screen test file loads the whole app, and its worker never frees all of it.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     defineProject('unit', appProject),
     defineProject('rules', addEmulators(nodeProject)),
