@@ -1,10 +1,13 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {applyOpacity, colors, radii, sizes, spacing} from '../theme';
 import {joinDetails} from '../utils/joinDetails';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {TextButton} from './TextButton';
+
+// With less room for the text, the action wraps onto its own line.
+const MIN_CONTENT_WIDTH = 220;
 
 const TONES = {
   info: {
@@ -27,6 +30,7 @@ export function Banner({
   style,
 }) {
   const {color, actionColor = color, icon: defaultIcon} = TONES[tone];
+  const {fontScale} = useWindowDimensions();
   useAnnouncement(joinDetails(title, message));
 
   return (
@@ -39,7 +43,10 @@ export function Banner({
             backgroundColor: applyOpacity(color, 0.12),
           },
         ]}>
-        <View accessible role="alert" style={styles.content}>
+        <View
+          accessible
+          role="alert"
+          style={[styles.content, {flexBasis: MIN_CONTENT_WIDTH * fontScale}]}>
           <Icon name={icon ?? defaultIcon} size={20} color={color} />
           <View style={styles.texts}>
             {Boolean(title) && <AppText variant="label">{title}</AppText>}
@@ -71,11 +78,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: 1,
   },
-  // Below this basis, the action wraps onto its own line.
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 220,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
