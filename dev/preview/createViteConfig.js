@@ -59,6 +59,8 @@ export async function createViteConfig({portOffset, isDevelopment}) {
       extensions: EXTENSIONS,
     },
     optimizeDeps: {
+      // The JSX transforms add these imports after Vite's scan, and a late one aborts the first page load.
+      include: ['react/jsx-runtime', 'react/jsx-dev-runtime'],
       rolldownOptions: {
         resolve: {extensions: EXTENSIONS},
         moduleTypes: {'.js': 'jsx'},
