@@ -71,20 +71,18 @@ test('hazardous trash shows the form only after the safety notice is confirmed',
 
 test('an open toxic incident shows the safety notice', async () => {
   const report = await createReport(await createUser());
-  await firestore
-    .collection('incidents')
-    .add({
-      ...DEMO_POSITION,
-      geohash: getGeohash(DEMO_POSITION),
-      orgId: 'riverside',
-      reportId: report.id,
-      kind: 'toxic',
-      severity: 'high',
-      status: 'open',
-      note: '',
-      createdAt: new Date(),
-      closedAt: null,
-    });
+  await firestore.collection('incidents').add({
+    ...DEMO_POSITION,
+    geohash: getGeohash(DEMO_POSITION),
+    orgId: 'riverside',
+    reportId: report.id,
+    kind: 'toxic',
+    severity: 'high',
+    status: 'open',
+    note: '',
+    createdAt: new Date(),
+    closedAt: null,
+  });
 
   await openCleanup(report);
 

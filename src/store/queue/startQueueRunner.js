@@ -22,7 +22,10 @@ const TRIGGER_SELECTORS = [
 function selectIdleItems(state) {
   const activeItemIds = selectActiveItemIds(state);
   return selectQueueItems(state).filter(
-    item => !item.isFailed && !activeItemIds.includes(item.id) && !selectIsItemLocked(state, item),
+    item =>
+      !item.isFailed &&
+      !activeItemIds.includes(item.id) &&
+      !selectIsItemLocked(state, item),
   );
 }
 
@@ -51,7 +54,8 @@ export function startQueueRunner({store, services, userId, onConflict}) {
     const idleItems = selectIdleItems(state);
     const now = Date.now();
     const delays = idleItems.map(item => getDelayMs(item, now));
-    const freeSlotCount = MAX_ACTIVE_ITEM_COUNT - selectActiveItemIds(state).length;
+    const freeSlotCount =
+      MAX_ACTIVE_ITEM_COUNT - selectActiveItemIds(state).length;
     const dueItems = idleItems.filter((_, index) => delays[index] === 0);
 
     connection ??= createConnection(services, userId);
@@ -85,8 +89,10 @@ export function startQueueRunner({store, services, userId, onConflict}) {
   const unsubscribeFromStore = store.subscribe(() => {
     const previousValues = triggerValues;
     triggerValues = TRIGGER_SELECTORS.map(select => select(store.getState()));
-    const hasChanged = triggerValues.some((value, index) => value !== previousValues[index]);
-if (hasChanged && !isStartingItems) {
+    const hasChanged = triggerValues.some(
+      (value, index) => value !== previousValues[index],
+    );
+    if (hasChanged && !isStartingItems) {
       runQueue();
     }
   });
