@@ -92,6 +92,17 @@ function addEmulators(config) {
   };
 }
 
+/** For the suites whose Firestore client opens gRPC listen streams. */
+function addRetry(config) {
+  return {
+    ...config,
+    setupFilesAfterEnv: [
+      ...config.setupFilesAfterEnv,
+      '<rootDir>/__tests__/support/jest/retryOnce.js',
+    ],
+  };
+}
+
 module.exports = {
   // Each worker has its own set of emulators.
   maxWorkers: os.availableParallelism() >= 4 ? 3 : 2,
@@ -100,10 +111,10 @@ module.exports = {
   workerIdleMemoryLimit: '1500MB',
   projects: [
     defineProject('unit', appProject),
-    defineProject('rules', addEmulators(nodeProject)),
+    defineProject('rules', addRetry(addEmulators(nodeProject))),
     defineProject('functions', addEmulators(nodeProject)),
-    defineProject('screens', addEmulators(appProject)),
-    defineProject('acceptance', addEmulators(appProject)),
+    defineProject('screens', addRetry(addEmulators(appProject))),
+    defineProject('acceptance', addRetry(addEmulators(appProject))),
     defineProject('e2e', addEmulators(nodeProject)),
     defineProject('native', nodeProject),
   ],
