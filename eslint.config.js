@@ -55,7 +55,7 @@ function restrictImports(files, {higherLayers = [], patterns = []}) {
 const appPatterns = [DEVICE, DATE_FNS_INDEX, FIREBASE_SDK];
 
 module.exports = [
-  {ignores: ['android/', 'ios/', 'vendor/', 'coverage/']},
+  {ignores: ['android/', 'ios/', 'vendor/', 'coverage/', 'build/']},
   ...reactNativeConfig,
   {
     languageOptions: {globals: {TextEncoder: false}},
