@@ -98,7 +98,7 @@ function addRetry(config) {
     ...config,
     setupFilesAfterEnv: [
       ...config.setupFilesAfterEnv,
-      '<rootDir>/__tests__/support/jest/retryOnce.js',
+      '<rootDir>/__tests__/support/jest/retryFailedTests.js',
     ],
   };
 }
