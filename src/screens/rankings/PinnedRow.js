@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {useBottomInset} from '../../hooks/useBottomInset';
 import {selectProfile} from '../../store/sessionSlice';
-import {colors, spacing} from '../../theme';
+import {colors} from '../../theme';
 import {RankingRow} from './RankingRow';
 
 const UNRANKED_ENTRY = {rank: null, points: 0};
@@ -12,14 +11,13 @@ const UNRANKED_ENTRY = {rank: null, points: 0};
 export function PinnedRow({entry, rankingType}) {
   const {t} = useTranslation();
   const profile = useSelector(selectProfile);
-  const marginBottom = useBottomInset() + spacing.sm;
 
   // The screen stays mounted during the transition that follows a sign-out.
   if (!profile) {
     return null;
   }
   return (
-    <View testID="pinned-row" style={[styles.row, {marginBottom}]}>
+    <View testID="pinned-row" style={styles.row}>
       <RankingRow
         entry={{
           ...(entry ?? UNRANKED_ENTRY),

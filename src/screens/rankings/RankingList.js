@@ -1,32 +1,70 @@
 import {FlashList} from '@shopify/flash-list';
+import {useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {PullToRefresh} from '../../components/PullToRefresh';
+import {useBottomInset} from '../../hooks/useBottomInset';
+import {spacing} from '../../theme';
 import {PinnedRow} from './PinnedRow';
 import {Podium, PODIUM_SIZE} from './Podium';
 import {RankingRow} from './RankingRow';
 
-function renderRow({item, index}) {
-  return <RankingRow entry={item} isShaded={index % 2 === 0} />;
+const VIEWABILITY_CONFIG = {
+  itemVisiblePercentThreshold: 50,
+  minimumViewTime: 0,
+};
+
+/** The podium is a list item, so that FlashList reports its visibility like that of a row. */
+function createItems(entries) {
+  return [
+    {id: 'podium', type: 'podium', entries: entries.slice(0, PODIUM_SIZE)},
+    ...entries
+      .slice(PODIUM_SIZE)
+      .map(entry => ({id: entry.userId, type: 'row', entries: [entry]})),
+  ];
 }
 
-export function RankingList({ranking, rankingType, header, onRefresh}) {
-  const {entries, currentUserEntry} = ranking;
-
-  return (
-    <>
-      <FlashList
-        data={entries.slice(PODIUM_SIZE)}
-        keyExtractor={entry => entry.userId}
-        renderItem={renderRow}
-        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-        maintainVisibleContentPosition={{disabled: true}}
-        ListHeaderComponent={
-          <>
-            {header}
-            <Podium entries={entries.slice(0, PODIUM_SIZE)} />
-          </>
-        }
-      />
-      <PinnedRow entry={currentUserEntry} rankingType={rankingType} />
-    </>
+function renderItem({item: {type, entries}, index}) {
+  return type === 'podium' ? (
+    <Podium entries={entries} />
+  ) : (
+    <RankingRow entry={entries[0]} isShaded={index % 2 === 1} />
   );
 }
+
+/** The top entries. The user's own row is pinned below them while their entry is not in view. */
+export function RankingList({ranking, rankingType, header, onRefresh}) {
+  const {entries, currentUserEntry} = ranking;
+  const marginBottom = useBottomInset() + spacing.sm;
+  const items = useMemo(() => createItems(entries), [entries]);
+  // FlashList reports changes by index, so stored items would be stale after a refresh.
+  const [visibleIndexes, setVisibleIndexes] = useState([]);
+  const isOwnEntryVisible = visibleIndexes
+    .flatMap(index => items[index]?.entries ?? [])
+    .some(entry => entry.userId === currentUserEntry?.userId);
+
+  return (
+    <View style={[styles.container, {marginBottom}]}>
+      <FlashList
+        testID="ranking-list"
+        data={items}
+        keyExtractor={item => item.id}
+        getItemType={item => item.type}
+        renderItem={renderItem}
+        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+        maintainVisibleContentPosition={{disabled: true}}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({viewableItems}) =>
+          setVisibleIndexes(viewableItems.map(({index}) => index))
+        }
+        ListHeaderComponent={header}
+      />
+      {!isOwnEntryVisible && (
+        <PinnedRow entry={currentUserEntry} rankingType={rankingType} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {flex: 1},
+});
