@@ -1,5 +1,6 @@
+import {RADIANS_PER_DEGREE} from '@tidypin/domain';
+
 const EARTH_RADIUS_METERS = 6_371_000;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the position `meters` away; bearing 0 is north. Accurate within a city. */
 export function offsetPosition({lat, lon}, meters, bearingDegrees = 0) {

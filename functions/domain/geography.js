@@ -1,5 +1,7 @@
 import {distanceBetween, geohashForLocation} from 'geofire-common';
 
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
 export function getGeohash({lat, lon}) {
   return geohashForLocation([lat, lon]);
 }

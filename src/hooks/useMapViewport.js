@@ -1,3 +1,4 @@
+import {RADIANS_PER_DEGREE} from '@tidypin/domain';
 import {useEffect, useRef, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {shallowEqual} from 'react-redux';
@@ -19,7 +20,7 @@ const MIN_RADIUS_METERS = 40;
 
 /** Returns the region that a map of `size` shows when it is asked to fit `region`. */
 function fitRegion(region, {width, height}) {
-  const ratio = width / height / Math.cos((region.latitude * Math.PI) / 180);
+  const ratio = width / height / Math.cos(region.latitude * RADIANS_PER_DEGREE);
   const longitudeDelta = Math.max(
     region.longitudeDelta,
     region.latitudeDelta * ratio,

@@ -1,3 +1,5 @@
+import {RADIANS_PER_DEGREE} from '@tidypin/domain';
+
 const METERS_PER_LATITUDE_DEGREE = 111_320;
 
 /** Converts `{lat, lon}` to the `{latitude, longitude}` of react-native-maps. */
@@ -12,7 +14,8 @@ export function toPosition({latitude, longitude}) {
 /** Returns the map region that fits a circle of radiusMeters around `center`. */
 export function getRegionAround(center, radiusMeters) {
   const latitudeDelta = (2 * radiusMeters) / METERS_PER_LATITUDE_DEGREE;
-  const longitudeDelta = latitudeDelta / Math.cos((center.lat * Math.PI) / 180);
+  const longitudeDelta =
+    latitudeDelta / Math.cos(center.lat * RADIANS_PER_DEGREE);
   return {
     ...toCoordinate(center),
     latitudeDelta,

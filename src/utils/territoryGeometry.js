@@ -1,12 +1,11 @@
 // A territory is [minLon, minLat, maxLon, maxLat]; minLon > maxLon crosses the antimeridian.
-import {getDistanceMeters} from '@tidypin/domain';
+import {getDistanceMeters, RADIANS_PER_DEGREE} from '@tidypin/domain';
 import {
   getLongitudeSpan,
   getRegionLongitudeSpan,
   wrapLongitude,
 } from './boundingBoxes';
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const MAX_MAP_LATITUDE = 85;
 const COORDINATE_DECIMAL_COUNT = 5;
 

@@ -1,3 +1,4 @@
+import {RADIANS_PER_DEGREE} from '@tidypin/domain';
 import {DEMO_POSITION} from '../../seed/demoAccounts';
 import {ChoiceRow} from './ChoiceRow';
 
@@ -14,7 +15,7 @@ function movePosition({lat, lon}, {north, east}) {
   const stepDegrees = STEP_METERS / METERS_PER_DEGREE;
   return {
     lat: lat + north * stepDegrees,
-    lon: lon + (east * stepDegrees) / Math.cos((lat * Math.PI) / 180),
+    lon: lon + (east * stepDegrees) / Math.cos(lat * RADIANS_PER_DEGREE),
   };
 }
 

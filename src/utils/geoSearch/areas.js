@@ -1,8 +1,10 @@
 // An area is a circle `{center, radiusMeters}`, a `{box}`, or the intersection of both.
 // A box is [minLon, minLat, maxLon, maxLat]; minLon > maxLon crosses the antimeridian.
-import {getDistanceMeters, isInsideBoundingBox} from '@tidypin/domain';
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
+import {
+  getDistanceMeters,
+  isInsideBoundingBox,
+  RADIANS_PER_DEGREE,
+} from '@tidypin/domain';
 
 export function isInsideArea(position, {center, radiusMeters, box}) {
   return (
