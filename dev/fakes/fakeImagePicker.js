@@ -8,11 +8,11 @@ export function createFakeImagePicker({
 }) {
   return {
     async takePhoto() {
-      const status = await permissions.requestPermission('camera');
+      const status = await permissions.checkPermission('camera');
       if (status !== 'granted') {
         throw new AppError(
-          status === 'unavailable' ? 'camera-unavailable' : 'camera-denied',
-          `The camera permission is "${status}"`,
+          'camera-denied',
+          `The camera permission is ${status}`,
         );
       }
       return capturePhoto();

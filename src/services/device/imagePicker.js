@@ -1,6 +1,5 @@
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {AppError} from '../../utils/errors';
-import {permissions} from './permissions';
 
 const CAMERA_REASONS = {
   camera_unavailable: 'camera-unavailable',
@@ -24,15 +23,8 @@ function getPhotoUris(
   return uris;
 }
 
+/** The caller obtains the camera permission first; on Android, launchCamera does not request it. */
 async function takePhoto() {
-  // launchCamera fails on Android while the declared CAMERA permission is not granted.
-  const status = await permissions.requestPermission('camera');
-  if (status !== 'granted') {
-    throw new AppError(
-      status === 'unavailable' ? 'camera-unavailable' : 'camera-denied',
-      `The camera permission is ${status}`,
-    );
-  }
   const response = await launchCamera({
     mediaType: 'photo',
     presentationStyle: 'fullScreen',
