@@ -13,9 +13,13 @@ jest.mock('@notifee/react-native', () => ({
 }));
 
 const DATA = {type: 'message', actorId: null};
-const notifications = createNotifications();
-const [emitForegroundEvent] = notifee.onForegroundEvent.mock.lastCall;
-const [emitBackgroundEvent] = notifee.onBackgroundEvent.mock.lastCall;
+
+let notifications;
+
+beforeEach(() => {
+  notifee.getInitialNotification.mockResolvedValue(null);
+  notifications = createNotifications();
+});
 
 async function displayNotification(overrides) {
   await notifications.displayNotification({
@@ -27,6 +31,14 @@ async function displayNotification(overrides) {
     ...overrides,
   });
   return notifee.displayNotification.mock.lastCall[0];
+}
+
+async function emitEvent(type, methodName = 'onForegroundEvent') {
+  const [handleEvent] = notifee[methodName].mock.lastCall;
+  await handleEvent({
+    type,
+    detail: {notification: await displayNotification()},
+  });
 }
 
 test('displays on a channel that it has created, with the monochrome icon', async () => {
@@ -54,19 +66,13 @@ test.each([
   expect(title).toBe(expected);
 });
 
-test.each([
-  ['foreground', emitForegroundEvent],
-  ['background', emitBackgroundEvent],
-])(
-  'passes the data of a press in the %s to the listener',
-  async (_, emitEvent) => {
+test.each(['onForegroundEvent', 'onBackgroundEvent'])(
+  'passes the data of a press from %s to the listener',
+  async methodName => {
     const listener = jest.fn();
     notifications.onNotificationPress(listener);
 
-    await emitEvent({
-      type: EventType.PRESS,
-      detail: {notification: await displayNotification()},
-    });
+    await emitEvent(EventType.PRESS, methodName);
 
     expect(listener).toHaveBeenCalledWith(DATA);
   },
@@ -76,24 +82,37 @@ test('ignores a dismissal', async () => {
   const listener = jest.fn();
   notifications.onNotificationPress(listener);
 
-  await emitForegroundEvent({
-    type: EventType.DISMISSED,
-    detail: {notification: await displayNotification()},
-  });
+  await emitEvent(EventType.DISMISSED);
 
   expect(listener).not.toHaveBeenCalled();
 });
 
-test('returns the data of the notification that launched the app', async () => {
-  notifee.getInitialNotification.mockResolvedValue({
-    notification: await displayNotification(),
+describe('getInitialNotification', () => {
+  test('returns null after an ordinary launch', async () => {
+    expect(await notifications.getInitialNotification()).toBeNull();
   });
 
-  expect(await notifications.getInitialNotification()).toEqual(DATA);
-});
+  test('returns the notification that launched the app, once', async () => {
+    notifee.getInitialNotification.mockResolvedValue({
+      notification: await displayNotification(),
+    });
 
-test('returns null after an ordinary launch', async () => {
-  notifee.getInitialNotification.mockResolvedValue(null);
+    expect(await notifications.getInitialNotification()).toEqual(DATA);
+    expect(await notifications.getInitialNotification()).toBeNull();
+  });
 
-  expect(await notifications.getInitialNotification()).toBeNull();
+  test('returns a press that preceded every listener, once', async () => {
+    await emitEvent(EventType.PRESS);
+
+    expect(await notifications.getInitialNotification()).toEqual(DATA);
+    expect(await notifications.getInitialNotification()).toBeNull();
+  });
+
+  test('omits a press that a listener has received', async () => {
+    notifications.onNotificationPress(jest.fn());
+
+    await emitEvent(EventType.PRESS);
+
+    expect(await notifications.getInitialNotification()).toBeNull();
+  });
 });

@@ -37,21 +37,34 @@ async function displayNotification({id, title, body, channel, data}) {
   });
 }
 
-async function getInitialNotification() {
-  const launchEvent = await notifee.getInitialNotification();
-  return launchEvent ? parseData(launchEvent.notification) : null;
-}
-
 /** Call once, at start-up: notifee accepts a single background handler. */
 export function createNotifications() {
   const pressListeners = new Set();
+  // An iOS app with scenes has no launch event, only a press that can precede every listener.
+  let undeliveredPress = null;
+  let hasReadLaunchEvent = false;
 
   async function handleEvent({type, detail}) {
-    if (type === EventType.PRESS) {
-      pressListeners.forEach(listener =>
-        listener(parseData(detail.notification)),
-      );
+    if (type !== EventType.PRESS) {
+      return;
     }
+    const data = parseData(detail.notification);
+    undeliveredPress = pressListeners.size === 0 ? data : null;
+    pressListeners.forEach(listener => listener(data));
+  }
+
+  /** Returns, once, the data of a press that no listener has received, or null. */
+  async function getInitialNotification() {
+    // Android repeats the launch event for the life of the activity, also to the next account.
+    const launchEvent = hasReadLaunchEvent
+      ? null
+      : await notifee.getInitialNotification();
+    hasReadLaunchEvent = true;
+    const data = launchEvent
+      ? parseData(launchEvent.notification)
+      : undeliveredPress;
+    undeliveredPress = null;
+    return data;
   }
 
   notifee.onForegroundEvent(handleEvent);
