@@ -22,7 +22,6 @@ export function createFakeGeolocation({permissions}) {
   }
 
   return {
-    getCurrentPosition,
     watchPosition(onPosition, onError) {
       let isWatching = true;
       const reportPosition = () =>

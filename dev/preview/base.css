@@ -5,12 +5,6 @@
 }
 
 @font-face {
-  font-family: PlusJakartaSans-Medium;
-  font-weight: 100 900;
-  src: url('../../src/assets/fonts/PlusJakartaSans-Medium.ttf');
-}
-
-@font-face {
   font-family: PlusJakartaSans-SemiBold;
   font-weight: 100 900;
   src: url('../../src/assets/fonts/PlusJakartaSans-SemiBold.ttf');

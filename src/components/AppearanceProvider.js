@@ -6,14 +6,9 @@ import {useServices} from '../hooks/useServices';
 import {createI18n} from '../i18n/createI18n';
 import {findSupportedLanguage} from '../i18n/languages';
 import {selectPreferences} from '../store/preferencesSlice';
-import {createPaperTheme} from '../theme';
-import {Icon} from './Icon';
+import {paperTheme} from '../theme';
 
-const PAPER_SETTINGS = {
-  icon: ({name, size, color}) => <Icon name={name} size={size} color={color} />,
-};
-
-/** Provides the translations and the theme, whose fonts depend on the language. */
+/** Provides the translations and Paper's theme. */
 export function AppearanceProvider({children}) {
   const {locale} = useServices();
   const chosenLanguage = useSelector(
@@ -22,13 +17,10 @@ export function AppearanceProvider({children}) {
   const language =
     chosenLanguage ?? findSupportedLanguage(locale.getPreferredLanguages());
   const i18n = useMemo(() => createI18n(language), [language]);
-  const theme = useMemo(() => createPaperTheme(language), [language]);
 
   return (
     <I18nextProvider i18n={i18n}>
-      <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-        {children}
-      </PaperProvider>
+      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
     </I18nextProvider>
   );
 }

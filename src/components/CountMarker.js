@@ -10,7 +10,7 @@ const DIAMETER_PER_DIGIT = 7;
 const MAX_SHOWN_COUNT = 9999;
 
 /** A disc that grows with `count`. Other props go to MapMarker; change the `key` with the count. */
-export function CountMarker({count, color = colors.primary, ...markerProps}) {
+export function CountMarker({count, ...markerProps}) {
   const {formatNumber} = useFormatters();
   const diameter = Math.min(
     Math.round(MIN_DIAMETER + DIAMETER_PER_DIGIT * Math.log10(count)),
@@ -19,12 +19,8 @@ export function CountMarker({count, color = colors.primary, ...markerProps}) {
 
   return (
     <MapMarker zIndex={3} {...markerProps}>
-      <View style={[styles.halo, {backgroundColor: applyOpacity(color, 0.25)}]}>
-        <View
-          style={[
-            styles.disc,
-            {width: diameter, height: diameter, backgroundColor: color},
-          ]}>
+      <View style={styles.halo}>
+        <View style={[styles.disc, {width: diameter, height: diameter}]}>
           <AppText
             variant={count < 1000 ? 'label' : 'caption'}
             weight="bold"
@@ -41,10 +37,15 @@ export function CountMarker({count, color = colors.primary, ...markerProps}) {
 }
 
 const styles = StyleSheet.create({
-  halo: {padding: 5, borderRadius: radii.round},
+  halo: {
+    padding: 5,
+    borderRadius: radii.round,
+    backgroundColor: applyOpacity(colors.primary, 0.25),
+  },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,
+    backgroundColor: colors.primary,
   },
 });

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {AppText} from './AppText';
 import {colors, spacing} from '../theme';
+import {AppText} from './AppText';
 
 export function StepIntro({title, description}) {
   return (

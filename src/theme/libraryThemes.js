@@ -1,49 +1,24 @@
 import {DarkTheme} from '@react-navigation/native';
-import {configureFonts, DefaultTheme} from 'react-native-paper';
-import {applyOpacity, colors} from './colors';
-import {getFontStyle} from './typography';
+import {DefaultTheme} from 'react-native-paper';
+import {colors} from './colors';
 
-export function createPaperTheme(language) {
-  return {
-    // Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it bundles every component.
-    ...DefaultTheme,
-    dark: true,
-    fonts: configureFonts({
-      config: {...getFontStyle('medium', language), letterSpacing: 0},
-    }),
-    colors: {
-      ...DefaultTheme.colors,
-      primary: colors.primary,
-      onPrimary: colors.onPrimary,
-      primaryContainer: applyOpacity(colors.primary, 0.2),
-      onPrimaryContainer: colors.text,
-      secondary: colors.secondary,
-      secondaryContainer: colors.track,
-      onSecondaryContainer: colors.text,
-      background: colors.background,
-      onBackground: colors.text,
-      surface: colors.surface,
-      onSurface: colors.text,
-      surfaceVariant: colors.track,
-      onSurfaceVariant: colors.textMuted,
-      inverseSurface: colors.overlay,
-      inverseOnSurface: colors.text,
-      inversePrimary: colors.primary,
-      outline: colors.outline,
-      outlineVariant: colors.divider,
-      error: colors.error,
-      backdrop: colors.backdrop,
-      elevation: {
-        level0: 'transparent',
-        level1: colors.surface,
-        level2: colors.surface,
-        level3: colors.surface,
-        level4: colors.surface,
-        level5: colors.surface,
-      },
+/** The values that Paper's Modal, Snackbar and Switch read. AppText draws all of their text. */
+export const paperTheme = {
+  // Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it bundles every component.
+  ...DefaultTheme,
+  dark: true,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.primary,
+    inverseSurface: colors.overlay,
+    backdrop: colors.backdrop,
+    elevation: {
+      ...DefaultTheme.colors.elevation,
+      level1: colors.surface,
+      level2: colors.surface,
     },
-  };
-}
+  },
+};
 
 export const navigationTheme = {
   ...DarkTheme,

@@ -8,17 +8,20 @@ export const textVariants = {
   caption: {fontSize: 12, lineHeight: 16, weight: 'regular'},
 };
 
+export const MAX_FONT_SCALE = 2;
+
+// Large type needs less magnification, as in both platforms' own scaling.
+export const MAX_FONT_SCALES_BY_VARIANT = {display: 1.4, heading: 1.6};
+
 // Android resolves a font by file name and iOS by PostScript name; these are both.
 const FONT_FAMILIES = {
   regular: 'PlusJakartaSans-Regular',
-  medium: 'PlusJakartaSans-Medium',
   semibold: 'PlusJakartaSans-SemiBold',
   bold: 'PlusJakartaSans-Bold',
 };
 
 const FONT_WEIGHTS = {
   regular: '400',
-  medium: '500',
   semibold: '600',
   bold: '700',
 };

@@ -25,12 +25,14 @@ beforeEach(() => {
   );
 });
 
-test('converts a position', async () => {
-  expect(await geolocation.getCurrentPosition()).toEqual(POSITION);
-});
+function waitForPosition() {
+  return new Promise((resolve, reject) =>
+    geolocation.watchPosition(resolve, reject),
+  );
+}
 
 test('asks for a recent, accurate fix with a timeout', async () => {
-  await geolocation.getCurrentPosition();
+  await waitForPosition();
 
   expect(Geolocation.getCurrentPosition.mock.lastCall[2]).toMatchObject({
     accuracy: {android: 'high'},
@@ -54,18 +56,14 @@ test.each([
       onError({code, message}),
     );
 
-    await expect(geolocation.getCurrentPosition()).rejects.toMatchObject({
+    await expect(waitForPosition()).rejects.toMatchObject({
       details: {reason},
     });
   },
 );
 
 test('gives a watcher a position before the phone moves', async () => {
-  const position = await new Promise((resolve, reject) =>
-    geolocation.watchPosition(resolve, reject),
-  );
-
-  expect(position).toEqual(POSITION);
+  expect(await waitForPosition()).toEqual(POSITION);
 });
 
 test('does not follow a watched position with the initial one', async () => {

@@ -23,8 +23,7 @@ function setEnabled(handlers, isEnabled) {
 }
 
 export function MapView({ref, ...props}) {
-  const {region, scrollEnabled = true, zoomEnabled = true} = props;
-  const {latitude, longitude, latitudeDelta, longitudeDelta} = region ?? {};
+  const {scrollEnabled = true, zoomEnabled = true} = props;
   const containerRef = useRef(null);
   const [controller, setController] = useState(null);
   const getProps = useEffectEvent(() => props);
@@ -48,9 +47,7 @@ export function MapView({ref, ...props}) {
 
   // As on a phone, a call before onMapReady does nothing.
   useImperativeHandle(ref, () => ({
-    animateToRegion: nextRegion => controller?.animateToRegion(nextRegion),
-    fitToCoordinates: (coordinates, options) =>
-      controller?.fitToCoordinates(coordinates, options),
+    animateToRegion: region => controller?.animateToRegion(region),
   }));
 
   useEffect(() => {
@@ -58,17 +55,6 @@ export function MapView({ref, ...props}) {
       getProps().onMapReady?.();
     }
   }, [controller]);
-
-  useEffect(() => {
-    if (latitude !== undefined) {
-      controller?.animateToRegion({
-        latitude,
-        longitude,
-        latitudeDelta,
-        longitudeDelta,
-      });
-    }
-  }, [controller, latitude, longitude, latitudeDelta, longitudeDelta]);
 
   useEffect(() => {
     if (controller) {
@@ -82,7 +68,6 @@ export function MapView({ref, ...props}) {
     <View
       testID="map"
       accessibilityLabel={props.accessibilityLabel}
-      pointerEvents={props.pointerEvents}
       onLayout={props.onLayout}
       style={[styles.map, props.style]}>
       <div ref={containerRef} dir="ltr" style={CONTAINER_STYLE} />

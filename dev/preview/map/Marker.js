@@ -27,7 +27,6 @@ export function Marker({
   coordinate,
   anchor = {x: 0.5, y: 1},
   zIndex = 0,
-  opacity = 1,
   draggable = false,
   accessibilityLabel,
   onPress,
@@ -49,10 +48,9 @@ export function Marker({
   useEffect(() => {
     marker
       .setLatLng([latitude, longitude])
-      .setZIndexOffset(zIndex * Z_INDEX_MULTIPLIER)
-      .setOpacity(opacity);
+      .setZIndexOffset(zIndex * Z_INDEX_MULTIPLIER);
     marker.dragging[draggable ? 'enable' : 'disable']();
-  }, [marker, latitude, longitude, zIndex, opacity, draggable]);
+  }, [marker, latitude, longitude, zIndex, draggable]);
 
   useEffect(() => {
     const listeners = {

@@ -18,14 +18,14 @@ export function toBounds({latitude, longitude, latitudeDelta, longitudeDelta}) {
   ];
 }
 
-/** Adds up `{top, right, bottom, left}` paddings into the options of fitBounds. */
-export function toPaddingOptions(...paddings) {
-  const sumEdge = edge =>
-    paddings.reduce((sum, padding) => sum + (padding?.[edge] ?? 0), 0);
-  return {
-    paddingTopLeft: [sumEdge('left'), sumEdge('top')],
-    paddingBottomRight: [sumEdge('right'), sumEdge('bottom')],
-  };
+/** Converts mapPadding to the options of fitBounds. */
+export function toPaddingOptions({
+  top = 0,
+  right = 0,
+  bottom = 0,
+  left = 0,
+} = {}) {
+  return {paddingTopLeft: [left, top], paddingBottomRight: [right, bottom]};
 }
 
 /** As in Google Maps, the region excludes the padding. */

@@ -3,18 +3,10 @@ import 'leaflet/dist/leaflet.css';
 import {
   getVisibleRegion,
   toBounds,
-  toLatLng,
   toMapEvent,
   toPaddingOptions,
 } from './coordinates';
 import {createBackdropLayer} from './createBackdropLayer';
-
-const WORLD_REGION = {
-  latitude: 20,
-  longitude: 0,
-  latitudeDelta: 120,
-  longitudeDelta: 180,
-};
 
 /** Creates the Leaflet map in `container`. getProps returns the MapView's current props. */
 export function createMapController(container, getProps) {
@@ -30,40 +22,20 @@ export function createMapController(container, getProps) {
     trackResize: false,
     worldCopyJump: true,
   });
-  let isGesture = false;
 
-  function fitBounds(bounds, {edgePadding, animated = true} = {}) {
-    isGesture = false;
-    map.fitBounds(bounds, {
-      ...toPaddingOptions(getProps().mapPadding, edgePadding),
-      animate: animated ? undefined : false,
-    });
+  function animateToRegion(region) {
+    map.fitBounds(toBounds(region), toPaddingOptions(getProps().mapPadding));
   }
 
   function reportRegion() {
     const {mapPadding, onRegionChangeComplete} = getProps();
-    onRegionChangeComplete?.(getVisibleRegion(map, mapPadding), {isGesture});
-    isGesture = false;
+    onRegionChangeComplete?.(getVisibleRegion(map, mapPadding));
   }
 
-  function startGesture() {
-    isGesture = true;
-  }
-
-  container.addEventListener('wheel', startGesture, {passive: true});
-  container.addEventListener('dblclick', startGesture, {capture: true});
-  map.on('dragstart', startGesture);
   map.on('click', event => getProps().onPress?.(toMapEvent(event.latlng)));
   map.on('moveend', reportRegion);
-
-  const {region, initialRegion} = getProps();
-  fitBounds(toBounds(region ?? initialRegion ?? WORLD_REGION));
+  animateToRegion(getProps().initialRegion);
   createBackdropLayer().addTo(map);
 
-  return {
-    map,
-    animateToRegion: nextRegion => fitBounds(toBounds(nextRegion)),
-    fitToCoordinates: (coordinates, options) =>
-      fitBounds(coordinates.map(toLatLng), options),
-  };
+  return {map, animateToRegion};
 }

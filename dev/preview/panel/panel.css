@@ -80,7 +80,7 @@ input {
   border-radius: 8px;
   background: #333;
   color: inherit;
-  font: 13px/18px PlusJakartaSans-Medium;
+  font: 13px/18px PlusJakartaSans-Regular;
 }
 
 button {

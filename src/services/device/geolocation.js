@@ -78,4 +78,4 @@ function watchPosition(onPosition, onError) {
   };
 }
 
-export const geolocation = {getCurrentPosition, watchPosition};
+export const geolocation = {watchPosition};
