@@ -31,6 +31,8 @@ const iosPermissions = Object.values(NATIVE_PERMISSIONS.ios)
 const iosUsageKeys = [
   ...iosPermissions.map(({usageKey}) => usageKey),
   'NSPhotoLibraryUsageDescription',
+  // Never shown. App Store Connect requires it because the geolocation library links that API.
+  'NSLocationAlwaysAndWhenInUseUsageDescription',
   PRECISE_LOCATION_PURPOSE_KEY,
 ].sort();
 
@@ -49,6 +51,23 @@ describe('permissions', () => {
     expect(
       listCaptures(manifest, /<uses-permission android:name="([^"]+)" \/>/g),
     ).toEqual(expected.sort());
+  });
+
+  test('Android removes the unused permissions that libraries declare', () => {
+    expect(
+      listCaptures(
+        manifest,
+        /android\.permission\.(\w+)" tools:node="remove"/g,
+      ),
+    ).toEqual([
+      'ACCESS_NOTIFICATION_POLICY',
+      'ACCESS_WIFI_STATE',
+      'FOREGROUND_SERVICE',
+      'READ_EXTERNAL_STORAGE',
+      'RECEIVE_BOOT_COMPLETED',
+      'SCHEDULE_EXACT_ALARM',
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
   });
 
   test('the Podfile sets up exactly the permission handlers in use', () => {
