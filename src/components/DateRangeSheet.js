@@ -35,6 +35,11 @@ function VisibleDateRangeSheet({
   const rangeText = useDateRangeText(dateRange);
   const monthText = formatDate(month, {month: 'long', year: 'numeric'});
   const nextMonth = getMonthStart(month, 1);
+  const promptText = startDate
+    ? t('organisation.dates.pickEnd')
+    : t('organisation.dates.pickStart');
+  const statusText = endDate ? rangeText : promptText;
+  useAnnouncement(statusText);
   useAnnouncement(monthText);
 
   function selectDay(dayId) {
@@ -62,8 +67,7 @@ function VisibleDateRangeSheet({
       <AppText
         variant="label"
         color={endDate ? colors.primary : colors.textMuted}>
-        {!startDate && t('organisation.dates.pickStart')}
-        {startDate && (endDate ? rangeText : t('organisation.dates.pickEnd'))}
+        {statusText}
       </AppText>
       <View style={styles.monthRow}>
         <IconButton

@@ -1,4 +1,5 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useBottomInset} from '../hooks/useBottomInset';
 import {applyOpacity, colors, radii, spacing} from '../theme';
 import {AppText} from './AppText';
@@ -17,6 +18,7 @@ export function EmptyState({
 }) {
   const bottomInset = useBottomInset();
   const haloStyle = [styles.halo, {backgroundColor: applyOpacity(color, 0.09)}];
+  useAnnouncement(title);
 
   return (
     <ScrollView

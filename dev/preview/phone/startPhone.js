@@ -1,7 +1,7 @@
 import './applyLayoutDirection';
 import './phone.css';
 import {createRoot} from 'react-dom/client';
-import {StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {App} from '../../../src/App';
 import {applyDeviceState} from '../../fakes/deviceState';
 import {createBrowserServices} from '../fakes/createBrowserServices';
@@ -13,6 +13,9 @@ import {SystemOverlay} from './SystemOverlay';
 
 export async function startPhone() {
   const {device, fontScale} = readPreviewSettings();
+  // react-native-web has only the variant without options.
+  AccessibilityInfo.announceForAccessibilityWithOptions =
+    AccessibilityInfo.announceForAccessibility;
   emulateBackButton();
   emulateNativeText(fontScale);
 
