@@ -1,11 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, Text} from 'react-native';
-import {colors, getFontStyle, textVariants} from '../theme';
+import {
+  colors,
+  getFontStyle,
+  MAX_FONT_SCALE,
+  MAX_FONT_SCALES_BY_VARIANT,
+  textVariants,
+} from '../theme';
 
 const HEADING_VARIANTS = ['display', 'heading', 'title'];
-
-// Large type needs less magnification, as in both platforms' own scaling.
-const MAX_FONT_SCALES = {display: 1.4, heading: 1.6};
 
 /** `variant` is a key of textVariants; `weight` overrides the variant's. */
 export function AppText({
@@ -24,7 +27,9 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={
+        MAX_FONT_SCALES_BY_VARIANT[variant] ?? MAX_FONT_SCALE
+      }
       {...textProps}
       style={[
         size,

@@ -35,7 +35,6 @@ export function Header({title, start = <NavigationButton />, titleStart, end}) {
         variant="heading"
         role="heading"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
         style={styles.title}>
         {title}
       </AppText>

@@ -2,6 +2,7 @@ import {getThumbnailUrl} from '@tidypin/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCategories} from '../hooks/useCategories';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {useReportTitle} from '../hooks/useReportTitle';
 import {colors, radii, spacing} from '../theme';
 import {joinDetails} from '../utils/joinDetails';
@@ -30,6 +31,7 @@ export function ReportCard({
 }) {
   const {t} = useTranslation();
   const {getCategories} = useCategories();
+  const isLargeText = useIsLargeText();
   const title = useReportTitle(report);
   const [category] = getCategories(report.categoryIds);
   const photoUrl = report.photoUrls?.[0];
@@ -43,7 +45,7 @@ export function ReportCard({
         style={styles.thumbnail}
       />
       <View style={styles.details}>
-        <AppText variant="title" numberOfLines={1}>
+        <AppText variant="title" numberOfLines={isLargeText ? 2 : 1}>
           {title}
         </AppText>
         <ChipRow>

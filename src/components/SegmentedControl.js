@@ -1,12 +1,18 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {colors, radii, sizes, spacing} from '../theme';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
 /** `options` is a list of `{value, label}`; `label` names the group for screen readers. */
 export function SegmentedControl({label, options, value, onChange, style}) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isLargeText && styles.wrapping, style]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -21,8 +27,7 @@ export function SegmentedControl({label, options, value, onChange, style}) {
               <AppText
                 variant="label"
                 color={isSelected ? colors.onPrimary : colors.textMuted}
-                isCentered
-                maxFontSizeMultiplier={1.3}>
+                isCentered>
                 {option.label}
               </AppText>
             </View>
@@ -36,9 +41,10 @@ export function SegmentedControl({label, options, value, onChange, style}) {
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
-    borderRadius: radii.round,
+    borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  wrapping: {flexWrap: 'wrap'},
   segment: {
     flexGrow: 1,
     flexShrink: 1,
@@ -49,7 +55,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget - 2 * spacing.xs,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
-    borderRadius: radii.round,
+    borderRadius: radii.sheet - spacing.xs,
   },
   selected: {backgroundColor: colors.primary},
 });

@@ -1,22 +1,28 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useIsLargeText} from '../hooks/useIsLargeText';
+import {colors, radii, spacing} from '../theme';
 import {AppText} from './AppText';
 import {Header} from './Header';
 import {IconButton} from './IconButton';
-import {useAnnouncement} from '../hooks/useAnnouncement';
-import {colors, radii, spacing} from '../theme';
 
 /** The header of a multi-step form. Its button goes back, which the form turns into the previous step. */
 export function StepHeader({title, stepIndex, stepCount}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const isFirstStep = stepIndex === 0;
   const progressText = t('report.step', {
     step: stepIndex + 1,
     total: stepCount,
   });
   useAnnouncement(progressText);
+
+  const progressLabel = (
+    <AppText color={colors.textMuted}>{progressText}</AppText>
+  );
 
   return (
     <View>
@@ -30,30 +36,28 @@ export function StepHeader({title, stepIndex, stepCount}) {
           />
         }
         end={
-          <AppText
-            color={colors.textMuted}
-            maxFontSizeMultiplier={1.2}
-            style={styles.progressText}>
-            {progressText}
-          </AppText>
+          !isLargeText && <View style={styles.headerEnd}>{progressLabel}</View>
         }
       />
-      <View style={styles.segments}>
+      <View style={styles.progress}>
         {Array.from({length: stepCount}, (_, index) => (
           <View
             key={index}
             style={[styles.segment, index <= stepIndex && styles.reached]}
           />
         ))}
+        {isLargeText && <View style={styles.progressEnd}>{progressLabel}</View>}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  progressText: {marginEnd: spacing.md},
-  segments: {
+  headerEnd: {marginEnd: spacing.md},
+  progressEnd: {marginStart: spacing.sm},
+  progress: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,

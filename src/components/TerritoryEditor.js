@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {applyOpacity, colors, radii, spacing} from '../theme';
 import {
   getFramedTerritory,
@@ -55,8 +55,8 @@ export function TerritoryEditor({initialValue, fallbackRegion, onConfirm}) {
   }
 
   return (
-    <View style={styles.container}>
-      <AppText color={colors.textMuted} maxFontSizeMultiplier={1.3}>
+    <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <AppText color={colors.textMuted}>
         {t('organisation.territory.frameHelp')}
       </AppText>
       <View
@@ -100,20 +100,20 @@ export function TerritoryEditor({initialValue, fallbackRegion, onConfirm}) {
         label={t('organisation.territory.confirm')}
         onPress={() => onConfirm(territoryBBox)}
       />
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flex: 1,
+  content: {
+    flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
   map: {
     flex: 1,
-    minHeight: 120,
+    minHeight: 200,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.card,

@@ -7,7 +7,14 @@ import {
   TextInput,
   View,
 } from 'react-native';
-import {colors, getFontStyle, radii, spacing, textVariants} from '../theme';
+import {
+  colors,
+  getFontStyle,
+  MAX_FONT_SCALE,
+  radii,
+  spacing,
+  textVariants,
+} from '../theme';
 import {AppText} from './AppText';
 import {FieldMessage} from './FieldMessage';
 import {IconButton} from './IconButton';
@@ -58,7 +65,7 @@ export function TextField({
             keyboardAppearance="dark"
             placeholderTextColor={colors.textMuted}
             cursorColor={colors.primary}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             {...inputProps}
             onFocus={() => setIsFocused(true)}
             onBlur={handleBlur}

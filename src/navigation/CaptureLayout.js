@@ -1,13 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../components/AppText';
 import {Icon} from '../components/Icon';
 import {BottomInsetContext} from '../hooks/useBottomInset';
-import {colors, floatingShadow, radii, sizes, spacing} from '../theme';
+import {
+  colors,
+  floatingShadow,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  textVariants,
+} from '../theme';
 
-const CAPTION_HEIGHT = 24;
+const CAPTION_PADDING = 2;
 
 /** Floats the "Trash found" button over a screen, and provides the bottom inset for its lists. */
 export function CaptureLayout({children}) {
@@ -15,10 +23,15 @@ export function CaptureLayout({children}) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const bottom = Math.max(insets.bottom, spacing.sm);
+  const {fontScale} = useWindowDimensions();
+  const captionHeight =
+    textVariants.caption.lineHeight * Math.min(fontScale, MAX_FONT_SCALE) +
+    2 * CAPTION_PADDING;
 
   return (
     <View style={styles.container}>
-      <BottomInsetContext value={bottom + sizes.captureButton + CAPTION_HEIGHT}>
+      <BottomInsetContext
+        value={bottom + sizes.captureButton + spacing.xs + captionHeight}>
         {children}
       </BottomInsetContext>
       <Pressable
@@ -36,11 +49,7 @@ export function CaptureLayout({children}) {
           </View>
         </View>
         <View style={styles.caption}>
-          <AppText
-            variant="caption"
-            weight="semibold"
-            color={colors.heading}
-            maxFontSizeMultiplier={1.3}>
+          <AppText variant="caption" weight="semibold" color={colors.heading}>
             {t('common.trashFound')}
           </AppText>
         </View>
@@ -76,7 +85,7 @@ const styles = StyleSheet.create({
   },
   caption: {
     paddingHorizontal: spacing.sm,
-    paddingVertical: 2,
+    paddingVertical: CAPTION_PADDING,
     borderRadius: radii.round,
     backgroundColor: colors.overlay,
   },

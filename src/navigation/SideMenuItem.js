@@ -5,7 +5,7 @@ import {AppText} from '../components/AppText';
 import {Badge} from '../components/Badge';
 import {Icon} from '../components/Icon';
 import {Touchable} from '../components/Touchable';
-import {applyOpacity, colors, radii, sizes, spacing} from '../theme';
+import {applyOpacity, colors, radii, spacing} from '../theme';
 import {joinDetails} from '../utils/joinDetails';
 
 export function SideMenuItem({item, isActive, onPress}) {
@@ -38,8 +38,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
-    minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radii.card,
   },
   active: {backgroundColor: applyOpacity(colors.primary, 0.16)},

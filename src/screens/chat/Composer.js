@@ -10,6 +10,7 @@ import {selectMessageDraft, setMessageDraft} from '../../store/outboxSlice';
 import {
   colors,
   getFontStyle,
+  MAX_FONT_SCALE,
   radii,
   sizes,
   spacing,
@@ -63,7 +64,7 @@ export function Composer({
           keyboardAppearance="dark"
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[
             styles.input,
             getFontStyle('regular', i18n.language),

@@ -10,6 +10,7 @@ import {Badge} from '../../components/Badge';
 import {Touchable} from '../../components/Touchable';
 import {useDisplayName} from '../../hooks/useDisplayName';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {selectUserId} from '../../store/sessionSlice';
 import {colors, radii, spacing} from '../../theme';
 import {joinDetails} from '../../utils/joinDetails';
@@ -19,6 +20,7 @@ export function ConversationRow({conversation}) {
   const {t} = useTranslation();
   const {formatDay, formatTime} = useFormatters();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const userId = useSelector(selectUserId);
   const memberId = getOtherMemberId(conversation.id, userId);
   const name = useDisplayName(memberId);
@@ -42,15 +44,14 @@ export function ConversationRow({conversation}) {
       style={styles.row}>
       <Avatar name={name} size={48} />
       <View style={styles.lines}>
-        <View style={styles.line}>
+        <View style={!isLargeText && styles.line}>
           <AppText variant="title" numberOfLines={1} style={styles.text}>
             {name}
           </AppText>
           <AppText
             variant="caption"
             weight={isUnread ? 'semibold' : 'regular'}
-            color={isUnread ? colors.primary : colors.textMuted}
-            maxFontSizeMultiplier={1.3}>
+            color={isUnread ? colors.primary : colors.textMuted}>
             {time}
           </AppText>
         </View>
@@ -80,5 +81,5 @@ const styles = StyleSheet.create({
   },
   lines: {flex: 1, gap: 2},
   line: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  text: {flex: 1},
+  text: {flexGrow: 1, flexShrink: 1},
 });

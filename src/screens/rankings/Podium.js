@@ -43,14 +43,10 @@ function PodiumEntry({entry}) {
           {entry.rank}
         </AppText>
       </View>
-      <AppText
-        variant="label"
-        isCentered
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.5}>
+      <AppText variant="label" isCentered numberOfLines={2}>
         {name}
       </AppText>
-      <AppText color={color} isCentered maxFontSizeMultiplier={1.5}>
+      <AppText color={color} isCentered>
         {pointsText}
       </AppText>
     </Container>

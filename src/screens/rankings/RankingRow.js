@@ -3,6 +3,7 @@ import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
 import {GradientFill} from '../../components/GradientFill';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {colors, spacing} from '../../theme';
 import {useEntryDisplay} from './useEntryDisplay';
 
@@ -10,6 +11,7 @@ const UNRANKED_MARK = '–';
 
 export function RankingRow({entry, hint, isShaded}) {
   const {formatNumber} = useFormatters();
+  const isLargeText = useIsLargeText();
   const {isOwn, name, Container, containerProps} = useEntryDisplay(entry, hint);
 
   return (
@@ -23,20 +25,19 @@ export function RankingRow({entry, hint, isShaded}) {
         style={styles.rank}>
         {entry.rank ? formatNumber(entry.rank) : UNRANKED_MARK}
       </AppText>
-      <Avatar
-        name={entry.displayName}
-        size={34}
-        color={isOwn ? colors.primary : colors.text}
-      />
+      {!isLargeText && (
+        <Avatar
+          name={entry.displayName}
+          size={34}
+          color={isOwn ? colors.primary : colors.text}
+        />
+      )}
       <View style={styles.texts}>
         <AppText weight={isOwn ? 'semibold' : 'regular'} numberOfLines={1}>
           {name}
         </AppText>
         {Boolean(hint) && (
-          <AppText
-            variant="caption"
-            color={colors.textMuted}
-            maxFontSizeMultiplier={1.3}>
+          <AppText variant="caption" color={colors.textMuted}>
             {hint}
           </AppText>
         )}

@@ -4,20 +4,25 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {Photo} from '../../components/Photo';
 import {Touchable} from '../../components/Touchable';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useServices} from '../../hooks/useServices';
 import {colors, radii, spacing} from '../../theme';
 import {PhotoPickerBanner} from './PhotoPickerBanner';
 import {PhotoSourceTile} from './PhotoSourceTile';
 
+const TILE_HEIGHT = 96;
+
 /** A large preview above the thumbnails and, below the photo limit, the camera and gallery tiles. */
 export function PhotoEditor({fileNames, maxCount, photoPicker, onRemove}) {
   const {t} = useTranslation();
   const {fileSystem} = useServices();
+  const isLargeText = useIsLargeText();
   const [selectedFileName, setSelectedFileName] = useState(null);
   const previewFileName = fileNames.includes(selectedFileName)
     ? selectedFileName
     : fileNames.at(-1);
   const hasRoom = fileNames.length < maxCount;
+  const sourceTileStyle = isLargeText ? styles.wideTile : styles.tile;
 
   return (
     <>
@@ -58,6 +63,7 @@ export function PhotoEditor({fileNames, maxCount, photoPicker, onRemove}) {
               onPress={() => setSelectedFileName(fileName)}
               style={[
                 styles.thumbnail,
+                isLargeText && styles.narrowThumbnail,
                 fileName === previewFileName && styles.selected,
               ]}>
               <Photo
@@ -72,6 +78,7 @@ export function PhotoEditor({fileNames, maxCount, photoPicker, onRemove}) {
               label={t('report.photos.camera')}
               isDisabled={photoPicker.isPending}
               onPress={photoPicker.openCamera}
+              style={sourceTileStyle}
             />
           )}
           {hasRoom && (
@@ -80,6 +87,7 @@ export function PhotoEditor({fileNames, maxCount, photoPicker, onRemove}) {
               label={t('report.photos.gallery')}
               isDisabled={photoPicker.isPending}
               onPress={photoPicker.openGallery}
+              style={sourceTileStyle}
             />
           )}
         </View>
@@ -98,13 +106,17 @@ const styles = StyleSheet.create({
   },
   spinner: {flex: 1, backgroundColor: colors.backdrop},
   removeButton: {position: 'absolute', top: spacing.sm, end: spacing.sm},
-  tiles: {flexDirection: 'row', gap: spacing.sm, minHeight: 96},
+  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  tile: {minHeight: TILE_HEIGHT},
+  wideTile: {flexBasis: '100%', flexDirection: 'row'},
   thumbnail: {
     flex: 1,
+    minHeight: TILE_HEIGHT,
     borderRadius: radii.card,
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  narrowThumbnail: {maxWidth: '33%'},
   selected: {borderColor: colors.primary},
   thumbnailPhoto: {flex: 1, borderRadius: radii.card - 2},
 });

@@ -12,11 +12,7 @@ export function PhotoSourceTile({icon, label, isDisabled, onPress, style}) {
       onPress={onPress}
       style={[styles.tile, style]}>
       <Icon name={icon} color={isDisabled ? colors.outline : colors.primary} />
-      <AppText
-        variant="label"
-        isCentered
-        maxFontSizeMultiplier={1.3}
-        style={styles.label}>
+      <AppText variant="label" isCentered style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -43,7 +43,7 @@ export function PinStatus({pin, isLocating}) {
   return (
     <View style={styles.label}>
       <Icon name={icon} size={14} color={color} />
-      <AppText variant="caption" weight="semibold" maxFontSizeMultiplier={1.4}>
+      <AppText variant="caption" weight="semibold" style={styles.text}>
         {text}
       </AppText>
     </View>
@@ -55,13 +55,15 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: spacing.md,
     start: spacing.md,
+    maxWidth: '90%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
-    borderRadius: radii.round,
+    borderRadius: radii.card,
     backgroundColor: colors.overlay,
     pointerEvents: 'none',
   },
+  text: {flexShrink: 1},
 });

@@ -3,20 +3,22 @@ import {useSelector} from 'react-redux';
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
 import {Card} from '../../components/Card';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {selectEmail} from '../../store/sessionSlice';
 import {colors} from '../../theme';
 
 export function AccountSummary({displayName}) {
   const email = useSelector(selectEmail);
+  const isLargeText = useIsLargeText();
 
   return (
     <Card style={styles.card}>
-      <Avatar name={displayName} size={52} color={colors.primary} />
+      {!isLargeText && (
+        <Avatar name={displayName} size={52} color={colors.primary} />
+      )}
       <View style={styles.texts}>
         <AppText variant="heading">{displayName}</AppText>
-        <AppText color={colors.textMuted} maxFontSizeMultiplier={1.6}>
-          {email}
-        </AppText>
+        <AppText color={colors.textMuted}>{email}</AppText>
       </View>
     </Card>
   );

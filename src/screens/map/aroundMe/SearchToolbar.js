@@ -4,22 +4,19 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {IconButton} from '../../../components/IconButton';
 import {MenuButton} from '../../../components/MenuButton';
-import {SegmentedControl} from '../../../components/SegmentedControl';
 import {useCategoryText} from '../../../hooks/useCategoryText';
-import {useFormatters} from '../../../hooks/useFormatters';
 import {
   selectPreferences,
   updatePreferences,
 } from '../../../store/preferencesSlice';
-import {floatingShadow, spacing} from '../../../theme';
+import {spacing} from '../../../theme';
 import {joinDetails} from '../../../utils/joinDetails';
-import {SEARCH_RADII_METERS} from '../search/searchRadii';
 import {FilterSheet} from './FilterSheet';
+import {RadiusPicker} from './RadiusPicker';
 
 export function SearchToolbar({style}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const {formatDistance} = useFormatters();
   const {radiusMeters, filterCategoryIds} = useSelector(selectPreferences);
   const filterText = useCategoryText(filterCategoryIds);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
@@ -27,15 +24,9 @@ export function SearchToolbar({style}) {
   return (
     <View style={[styles.toolbar, style]}>
       <MenuButton isFloating />
-      <SegmentedControl
-        label={t('map.radius')}
-        options={SEARCH_RADII_METERS.map(value => ({
-          value,
-          label: formatDistance(value),
-        }))}
+      <RadiusPicker
         value={radiusMeters}
         onChange={value => dispatch(updatePreferences({radiusMeters: value}))}
-        style={styles.radius}
       />
       <IconButton
         isFloating
@@ -57,5 +48,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
-  radius: {...floatingShadow, flex: 1},
 });

@@ -38,10 +38,7 @@ export function PeriodButton({name, dateRange, onChange}) {
         onPress={() => setVisibleSheet('presets')}
         style={styles.button}>
         <Icon name="calendar-range-outline" size={18} />
-        <AppText
-          variant="label"
-          maxFontSizeMultiplier={1.3}
-          style={styles.text}>
+        <AppText variant="label" style={styles.text}>
           {rangeText}
         </AppText>
       </Touchable>
@@ -73,7 +70,8 @@ export function PeriodButton({name, dateRange, onChange}) {
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

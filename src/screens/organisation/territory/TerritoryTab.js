@@ -5,6 +5,7 @@ import {QueryView} from '../../../components/QueryView';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {StatTiles} from '../../../components/StatTiles';
 import {TextButton} from '../../../components/TextButton';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useQueryState} from '../../../hooks/useQueryState';
 import {useGetTerritoryStatsQuery} from '../../../store/organisationsApi';
 import {spacing} from '../../../theme';
@@ -16,6 +17,7 @@ import {PeriodButton} from './PeriodButton';
 
 export function TerritoryTab({organisation: {id: orgId, territoryBBox}}) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const [period, setPeriod] = useState({name: 'last30Days'});
   const [isExportVisible, setIsExportVisible] = useState(false);
   const dateRange =
@@ -30,7 +32,7 @@ export function TerritoryTab({organisation: {id: orgId, territoryBBox}}) {
 
   return (
     <>
-      <View style={styles.toolbar}>
+      <View style={[styles.toolbar, isLargeText && styles.stackedToolbar]}>
         <PeriodButton
           name={period.name}
           dateRange={dateRange}
@@ -71,4 +73,5 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
     marginTop: spacing.md,
   },
+  stackedToolbar: {flexDirection: 'column', alignItems: 'stretch', gap: 0},
 });
