@@ -13,14 +13,17 @@ function listAnnouncements(pattern) {
     .filter(message => pattern.test(message));
 }
 
-beforeEach(resetEmulators);
+beforeEach(async () => {
+  await resetEmulators();
+  announce.mockClear();
+});
 
 test('announces a lost connection once, however many screens are mounted', async () => {
   const user = await createUser();
   await createReport(user);
   const {navigate, setDevice} = await renderApp({user, route: 'Dashboard'});
   await screen.findByLabelText('Registered · 1');
-  await navigate('Contributions');
+  navigate('Contributions');
   await screen.findByText('Today');
   announce.mockClear();
 
@@ -34,7 +37,7 @@ test('announces that a screen is unavailable offline', async () => {
   const {navigate, setDevice} = await renderApp({user: await createUser()});
   setDevice({isOnline: false});
 
-  await navigate('Statistics');
+  navigate('Statistics');
   await screen.findByText(/unavailable offline/);
 
   expect(announce).toHaveBeenCalledWith(
