@@ -1,0 +1,30 @@
+import {screen} from '@testing-library/react-native';
+import {pressButton} from '../../support/controls';
+import {resetEmulators} from '../../support/emulators';
+import {openOrganisationTab} from '../../support/openOrganisationTab';
+import {createBin, createOrganisationMember} from '../../support/organisations';
+import {createReport, offsetPosition} from '../../support/reports';
+
+let member;
+
+beforeEach(async () => {
+  await resetEmulators();
+  member = await createOrganisationMember();
+});
+
+test('finds the nearest bin of a report that only the work list has loaded', async () => {
+  const report = await createReport(member, {
+    categoryIds: ['glass'],
+    comment: 'Broken bottles',
+  });
+  await createBin(member, offsetPosition(report, 300));
+  await openOrganisationTab(member, 'Reports', {
+    device: {permissions: {location: 'denied'}},
+  });
+
+  await pressButton(/^Broken bottles/);
+
+  expect(
+    await screen.findByText('Glass, 300 m from this spot'),
+  ).toBeOnTheScreen();
+});
