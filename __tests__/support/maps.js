@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-function createMapEvent({lat, lon}) {
+export function createMapEvent({lat, lon}) {
   return {nativeEvent: {coordinate: {latitude: lat, longitude: lon}}};
 }
 

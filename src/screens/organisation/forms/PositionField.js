@@ -18,7 +18,7 @@ export function PositionField({
 }) {
   const {t} = useTranslation();
   const {position: userPosition, preciseFix} = usePosition();
-  const {control, resetField} = form;
+  const {control, getValues, resetField} = form;
 
   function validatePosition(position) {
     if (!position) {
@@ -40,17 +40,16 @@ export function PositionField({
     name: 'position',
     rules: {validate: validatePosition},
   });
-  const shouldUseFix =
-    !field.value &&
-    preciseFix &&
-    isInsideBoundingBox(preciseFix, territoryBBox);
+  const isFixUsable =
+    preciseFix && isInsideBoundingBox(preciseFix, territoryBBox);
 
   useEffect(() => {
-    if (shouldUseFix) {
+    // Unlike field.value, getValues includes a pin that was placed since this render.
+    if (isFixUsable && !getValues('position')) {
       const {lat, lon} = preciseFix;
       resetField('position', {defaultValue: {lat, lon}});
     }
-  }, [shouldUseFix, preciseFix, resetField]);
+  }, [isFixUsable, preciseFix, getValues, resetField]);
 
   return (
     <LabelledField
