@@ -25,6 +25,20 @@ test('records the choice of an admin who is not the last', async () => {
   ]);
 });
 
+test('keeps one of two admins who request deletion at the same time', async () => {
+  const admins = await Promise.all([createAdmin(), createAdmin()]);
+
+  const results = await Promise.allSettled(
+    admins.map(admin => admin.call('prepareAccountDeletion', INPUT)),
+  );
+
+  expect(results.filter(({status}) => status === 'rejected')).toMatchObject([
+    {reason: {details: {reason: 'last-admin'}}},
+  ]);
+  const roles = (await readCollection('users')).map(user => user.role);
+  expect(roles.sort()).toEqual(['admin', 'citizen']);
+});
+
 test('names a missing shouldRemoveContent and writes nothing', async () => {
   const user = await createUser();
 

@@ -2,8 +2,8 @@ import {firestore} from '../../core/firebase.js';
 import {readExistingDocument} from '../../core/readExistingDocument.js';
 import {queryInvitations} from '../../organisations/invitations.js';
 import {syncUserRankings} from '../../rankings/syncUserRankings.js';
-import {assertAnotherAdmin} from '../assertAnotherAdmin.js';
 import {sendModerationNotice} from '../sendModerationNotice.js';
+import {assertAnotherAdmin} from './assertAnotherAdmin.js';
 
 /** Suspends or reinstates a user, and returns whether that changed their state. */
 export async function setSuspension({

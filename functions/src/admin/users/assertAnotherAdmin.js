@@ -1,5 +1,5 @@
-import {firestore} from '../core/firebase.js';
-import {createRefusal} from '../core/refusal.js';
+import {firestore} from '../../core/firebase.js';
+import {createRefusal} from '../../core/refusal.js';
 
 /** Throws `last-admin` unless an unsuspended admin other than userId exists. */
 export async function assertAnotherAdmin(transaction, userId) {
