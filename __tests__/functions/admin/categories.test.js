@@ -77,6 +77,13 @@ test('keeps the key and order of an edited category', async () => {
   expect(await readAuditActions()).toEqual(['categoryUpdated']);
 });
 
+test('logs a replayed edit once', async () => {
+  await saveCategory({categoryId: 'glass'});
+  await saveCategory({categoryId: 'glass'});
+
+  expect(await readAuditActions()).toEqual(['categoryUpdated']);
+});
+
 test('doubles the points of new reports once a category is hazardous', async () => {
   await saveCategory({categoryId: 'glass', hazardous: true});
 
@@ -139,4 +146,10 @@ test('orders the listed categories first and the rest as before', async () => {
     'hazardous',
   ]);
   expect(await readAuditActions()).toEqual(['categoriesReordered']);
+});
+
+test('does not log an unchanged order', async () => {
+  await admin.call('reorderCategories', {categoryIds: ['plastic', 'glass']});
+
+  expect(await readAuditActions()).toEqual([]);
 });

@@ -48,6 +48,13 @@ test('logs a creation and an edit', async () => {
   ]);
 });
 
+test('logs a replayed creation once', async () => {
+  await saveCompetition(0, 4);
+  await saveCompetition(0, 4);
+
+  expect(await readAuditActions()).toEqual(['competitionCreated']);
+});
+
 test('starts a competition for today at once, without earlier points', async () => {
   const earlierReport = await createReport(admin);
   await saveCompetition(0, 4);

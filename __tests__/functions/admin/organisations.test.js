@@ -133,3 +133,12 @@ test('corrects a territory and logs the previous one', async () => {
     {action: 'territoryCorrected', details: {previousBBox: TERRITORY_BBOX}},
   ]);
 });
+
+test('does not log an unchanged territory', async () => {
+  await admin.call('correctTerritory', {
+    orgId: member.orgId,
+    territoryBBox: TERRITORY_BBOX,
+  });
+
+  expect(await readAuditActions()).toEqual([]);
+});

@@ -63,6 +63,12 @@ test('keeps the logo of a renamed sponsor', async () => {
   ]);
 });
 
+test('logs a replayed creation once', async () => {
+  await saveSponsor();
+
+  expect(await readAuditActions()).toEqual(['sponsorCreated']);
+});
+
 test('deletes a replaced logo', async () => {
   const nextLogoUrl = await uploadLogo(admin);
 

@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import {MAX_CATEGORY_COUNT} from '@tidypin/domain';
 import {z} from 'zod';
 import {firestore} from '../../core/firebase.js';
@@ -23,6 +24,9 @@ async function handleReorderCategories({input, logAction}) {
       );
     }
     const orderedIds = [...new Set([...input.categoryIds, ...storedIds])];
+    if (isDeepStrictEqual(orderedIds, storedIds)) {
+      return;
+    }
     for (const [index, id] of orderedIds.entries()) {
       transaction.update(collection.doc(id), {order: index + 1});
     }

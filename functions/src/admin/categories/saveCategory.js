@@ -1,4 +1,3 @@
-import {isDeepStrictEqual} from 'node:util';
 import {
   CATEGORY_ICONS,
   createCategoryKey,
@@ -12,6 +11,7 @@ import {readExistingDocument} from '../../core/readExistingDocument.js';
 import {createFieldRefusal, createRefusal} from '../../core/refusal.js';
 import {documentIdSchema} from '../../core/schemas.js';
 import {defineAdminCallable} from '../defineAdminCallable.js';
+import {hasFields} from '../hasFields.js';
 
 const schema = z.strictObject({
   categoryId: documentIdSchema.optional(),
@@ -23,12 +23,6 @@ const schema = z.strictObject({
   icon: z.enum(CATEGORY_ICONS),
   hazardous: z.boolean(),
 });
-
-function hasFields(snapshot, fields) {
-  return Object.entries(fields).every(([field, value]) =>
-    isDeepStrictEqual(snapshot.get(field), value),
-  );
-}
 
 async function createCategory(transaction, {fields, logAction}) {
   const key = createCategoryKey(fields.labels.en);
@@ -66,11 +60,14 @@ async function createCategory(transaction, {fields, logAction}) {
 }
 
 async function updateCategory(transaction, {categoryId, fields, logAction}) {
-  const {ref} = await readExistingDocument(
+  const category = await readExistingDocument(
     transaction,
     `categories/${categoryId}`,
   );
-  transaction.update(ref, fields);
+  if (hasFields(category, fields)) {
+    return;
+  }
+  transaction.update(category.ref, fields);
   logAction(transaction, {action: 'categoryUpdated', targetId: categoryId});
 }
 

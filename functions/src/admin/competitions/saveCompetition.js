@@ -9,6 +9,7 @@ import {firestore} from '../../core/firebase.js';
 import {createRefusal} from '../../core/refusal.js';
 import {documentIdSchema} from '../../core/schemas.js';
 import {defineAdminCallable} from '../defineAdminCallable.js';
+import {hasFields} from '../hasFields.js';
 import {resolveSchedule} from './resolveSchedule.js';
 
 // endAt is the following midnight, and a Firestore timestamp ends with the year 9999.
@@ -69,9 +70,13 @@ export async function handleSaveCompetition({input, now, logAction}) {
     const snapshot = await transaction.get(reference);
     const stored = snapshot.exists ? serializeDocument(snapshot) : null;
     const schedule = resolveSchedule(input, stored, now);
+    const fields = {title, rules, prizes, ...schedule};
+    if (hasFields(snapshot, fields)) {
+      return;
+    }
     await assertNoOverlap(transaction, competitionId, schedule);
 
-    transaction.set(reference, {title, rules, prizes, ...schedule});
+    transaction.set(reference, fields);
     logAction(transaction, {
       action: stored ? 'competitionUpdated' : 'competitionCreated',
       targetId: competitionId,

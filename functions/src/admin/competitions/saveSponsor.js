@@ -11,6 +11,7 @@ import {
 } from '../../media/mediaRecords.js';
 import {mediaUrlSchema} from '../../media/mediaUrlSchema.js';
 import {defineAdminCallable} from '../defineAdminCallable.js';
+import {hasFields} from '../hasFields.js';
 import {querySponsors} from './querySponsors.js';
 
 const schema = z.strictObject({
@@ -42,6 +43,9 @@ async function handleSaveSponsor({caller, input, logAction}) {
     await readExistingDocument(transaction, `competitions/${competitionId}`);
     await assertWithinSponsorLimit(transaction, input);
     const sponsor = await transaction.get(reference);
+    if (hasFields(sponsor, {name, competitionId, logoUrl: input.logoUrl})) {
+      return;
+    }
 
     let logoUrl = sponsor.get('logoUrl') ?? null;
     if (input.logoUrl !== logoUrl) {

@@ -7,6 +7,7 @@ import {
   territorySchema,
 } from '../../organisations/territory.js';
 import {defineAdminCallable} from '../defineAdminCallable.js';
+import {hasFields} from '../hasFields.js';
 
 const schema = z.strictObject({
   orgId: documentIdSchema,
@@ -20,6 +21,9 @@ async function handleCorrectTerritory({input, logAction}) {
       transaction,
       `organisations/${orgId}`,
     );
+    if (hasFields(organisation, {territoryBBox})) {
+      return;
+    }
     transaction.update(organisation.ref, getTerritoryFields(territoryBBox));
     logAction(transaction, {
       action: 'territoryCorrected',
