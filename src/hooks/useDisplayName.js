@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useGetPublicProfileQuery} from '../store/accountsApi';
@@ -5,6 +6,19 @@ import {selectIsOnline} from '../store/deviceSlice';
 import {useCachedResult} from './useCachedResult';
 
 const MAX_NAME_AGE_SECONDS = 300;
+const RETRY_DELAY_MS = 5000;
+
+function useRetryAfterFailure({isError, error, requestId, refetch}) {
+  const shouldRetry = isError && error.isTransient;
+
+  useEffect(() => {
+    if (!shouldRetry) {
+      return undefined;
+    }
+    const timer = setTimeout(refetch, RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [shouldRetry, requestId, refetch]);
+}
 
 /** Returns a user's name: "Anonymous" for a null or deleted user, "" while it loads. */
 export function useDisplayName(userId) {
@@ -15,12 +29,14 @@ export function useDisplayName(userId) {
     refetchOnMountOrArgChange: MAX_NAME_AGE_SECONDS,
   });
   const {data: profile} = useCachedResult(result, `publicProfile/${userId}`);
+  useRetryAfterFailure(result);
 
   if (!userId || profile === null) {
     return t('common.anonymous');
   }
+  // Unlike isError, `error` stays set during a retry.
   return (
     profile?.displayName ??
-    (result.isError || !isOnline ? t('common.member') : '')
+    (result.error || !isOnline ? t('common.member') : '')
   );
 }

@@ -67,3 +67,10 @@ export const {
   useUpdateProfileMutation,
   useGetPublicProfileQuery,
 } = accountsApi;
+
+/** Returns the action that replaces the cached result of getPublicProfile. */
+export function cachePublicProfile(profile) {
+  return accountsApi.util.upsertQueryEntries([
+    {endpointName: 'getPublicProfile', arg: profile.id, value: profile},
+  ]);
+}
