@@ -126,17 +126,28 @@ describe('notifications', () => {
   });
 });
 
-test('unblocks a user', async () => {
-  await createBlock(maya, tomas);
-  await renderSettings();
-  await pressButton('Blocked users');
-  await screen.findByText('Tomás R.');
+describe('blocked users', () => {
+  test('unblocks a user', async () => {
+    await createBlock(maya, tomas);
+    await renderSettings();
+    await pressButton('Blocked users');
+    await screen.findByText('Tomás R.');
 
-  await pressButton('Unblock');
+    await pressButton('Unblock');
 
-  expect(
-    await screen.findByText('You have not blocked anyone'),
-  ).toBeOnTheScreen();
+    expect(
+      await screen.findByText('You have not blocked anyone'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a suspended user cannot unblock', async () => {
+    await createBlock(maya, tomas);
+    await firestore.doc(`users/${maya.id}`).update({isSuspended: true});
+
+    await renderApp({user: maya, route: 'BlockedUsers'});
+
+    expect(await screen.findByRole('button', {name: 'Unblock'})).toBeDisabled();
+  });
 });
 
 describe('change password', () => {

@@ -1,9 +1,11 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
 import {ActionBanner} from '../../components/ActionBanner';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
+import {selectIsSuspended} from '../../store/selectIsSuspended';
 import {spacing} from '../../theme';
 import {Composer} from './Composer';
 import {ConversationFooter} from './ConversationFooter';
@@ -26,6 +28,8 @@ export function Conversation({
   const member = useMember(memberId);
   const blocking = useBlocking(member);
   const {query, olderPageAction} = useMessages(conversationId);
+  // Each menu item is a write, which the server refuses from a suspended user.
+  const hasMenu = !useSelector(selectIsSuspended);
   const [menuTarget, setMenuTarget] = useState(null);
   const listRef = useRef(null);
   useMarkAsRead(conversationId, query.data !== undefined);
@@ -45,7 +49,7 @@ export function Conversation({
       header={
         <ConversationHeader
           member={member}
-          onOpenMenu={() => openMenu('user', memberId)}
+          onOpenMenu={hasMenu ? () => openMenu('user', memberId) : null}
         />
       }>
       <ActionBanner action={blocking.blockAction} style={styles.banner} />
@@ -63,7 +67,7 @@ export function Conversation({
               messages={messages}
               member={member}
               olderPageAction={olderPageAction}
-              onOpenMenu={message => openMenu('message', message.id)}
+              onOpenMenu={hasMenu ? ({id}) => openMenu('message', id) : null}
             />
           )
         }

@@ -20,11 +20,13 @@ export function ConversationHeader({member, onOpenMenu}) {
         </View>
       }
       end={
-        <IconButton
-          icon="dots-vertical"
-          label={t('common.moreOptions')}
-          onPress={onOpenMenu}
-        />
+        onOpenMenu && (
+          <IconButton
+            icon="dots-vertical"
+            label={t('common.moreOptions')}
+            onPress={onOpenMenu}
+          />
+        )
       }
     />
   );

@@ -77,7 +77,7 @@ export function MessageList({
             senderName={isOwn ? t('chat.message.you') : member.name}
             text={message.text}
             caption={formatTime(message.sentAt)}
-            onPress={isOwn ? undefined : () => onOpenMenu(message)}
+            onPress={onOpenMenu && !isOwn ? () => onOpenMenu(message) : null}
           />
         )}
       </View>

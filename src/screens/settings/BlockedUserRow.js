@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 import {ActionBanner} from '../../components/ActionBanner';
 import {Avatar} from '../../components/Avatar';
 import {ListRow} from '../../components/ListRow';
@@ -8,11 +9,13 @@ import {TextButton} from '../../components/TextButton';
 import {useDisplayName} from '../../hooks/useDisplayName';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useUnblockAction} from '../../hooks/useUnblockAction';
+import {selectIsSuspended} from '../../store/selectIsSuspended';
 import {colors, spacing} from '../../theme';
 
 export function BlockedUserRow({block}) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
+  const isSuspended = useSelector(selectIsSuspended);
   const name = useDisplayName(block.blockedUserId);
   const action = useUnblockAction({id: block.blockedUserId, name});
 
@@ -28,7 +31,7 @@ export function BlockedUserRow({block}) {
           end={
             <TextButton
               label={t('chat.block.unblock')}
-              isDisabled={action.isPending}
+              isDisabled={isSuspended || action.isPending}
               onPress={action.run}
             />
           }
