@@ -84,16 +84,20 @@ describe('competitions', () => {
       params: {competitionId},
     });
 
+  async function pickDaysOfNextMonth() {
+    await pressButton(/^Dates/);
+    await pressButton('Next month');
+    await pressButton(/^\D*10 \w+ \d{4}$/);
+    await pressButton(/^\D*20 \w+ \d{4}$/);
+    await pressButton('Done');
+  }
+
   test('a new one takes its dates from the calendar', async () => {
     await renderApp({user: admin, route: 'AdminCompetitions'});
 
     await pressButton('New competition');
     await fillField('Title', 'Spring Sweep');
-    await pressButton('Dates');
-    await pressButton('Next month');
-    await pressButton(/\b10 \w+ \d{4}/);
-    await pressButton(/\b20 \w+ \d{4}/);
-    await pressButton('Done');
+    await pickDaysOfNextMonth();
     await pressButton('Save');
     await screen.findByRole('button', {name: 'Add sponsor'});
 
@@ -101,6 +105,19 @@ describe('competitions', () => {
     expect([startAt, endAt].map(time => time.toDate().getUTCDate())).toEqual([
       10, 21,
     ]);
+  });
+
+  test('an overlap message goes once the dates change', async () => {
+    await storeCompetition(1, 70);
+    await renderApp({user: admin, route: 'CompetitionForm'});
+    await fillField('Title', 'Spring Sweep');
+    await pickDaysOfNextMonth();
+    await pressButton('Save');
+    await screen.findByText(/^These dates overlap “City Sweep”/);
+
+    await pickDaysOfNextMonth();
+
+    expect(screen.queryByText(/^These dates overlap/)).toBeNull();
   });
 
   test('a deleted one leaves the list', async () => {

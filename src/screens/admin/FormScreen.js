@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/Screen';
@@ -15,8 +16,15 @@ export function FormScreen({title, form, onSave, onClosed, children}) {
   const showSnackbar = useSnackbar();
   const {isDirty} = useFormState({control: form.control});
   const closeScreen = useDiscardGuard(isDirty);
+  const [isEditedSinceSave, setIsEditedSinceSave] = useState(false);
+
+  useEffect(() => {
+    const {unsubscribe} = form.watch(() => setIsEditedSinceSave(true));
+    return unsubscribe;
+  }, [form]);
 
   const action = useAsyncAction(async values => {
+    setIsEditedSinceSave(false);
     await onSave(values);
     showSnackbar(t('admin.saved'));
     // The user may have left during the request.
@@ -31,7 +39,8 @@ export function FormScreen({title, form, onSave, onClosed, children}) {
       title={title}
       footer={
         <SubmitButton
-          action={action}
+          // A refusal concerns the values that were sent.
+          action={isEditedSinceSave ? {...action, error: null} : action}
           label={t('common.save')}
           onPress={form.handleSubmit(action.run)}
         />

@@ -2,11 +2,7 @@ import {MAX_USER_SEARCH_LENGTH} from '@tidypin/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Avatar} from '../../../components/Avatar';
-import {Chip} from '../../../components/Chip';
-import {ListRow} from '../../../components/ListRow';
 import {QueryList} from '../../../components/QueryList';
-import {RowGroup} from '../../../components/RowGroup';
 import {Screen} from '../../../components/Screen';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {TextField} from '../../../components/TextField';
@@ -14,8 +10,7 @@ import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
 import {usePagedQueryState} from '../../../hooks/usePagedQueryState';
 import {useSearchUsersInfiniteQuery} from '../../../store/adminApi';
 import {spacing} from '../../../theme';
-import {joinDetails} from '../../../utils/joinDetails';
-import {getUserChips} from './getUserChips';
+import {UserRow} from './UserRow';
 
 const SEARCH_DELAY_MS = 350;
 const FILTERS = ['all', 'admins', 'suspended'];
@@ -28,24 +23,6 @@ export function UserSearchScreen({navigation}) {
   const query = usePagedQueryState(
     useSearchUsersInfiniteQuery({searchText, filter}),
   );
-
-  function renderUser({item: user}) {
-    const [chip] = getUserChips(t, user);
-    return (
-      <RowGroup>
-        <ListRow
-          label={joinDetails(user.displayName, user.email, chip?.label)}
-          start={<Avatar name={user.displayName} color={chip?.color} />}
-          title={user.displayName}
-          description={user.email}
-          end={
-            chip && <Chip isOutlined label={chip.label} color={chip.color} />
-          }
-          onPress={() => navigation.navigate('AdminUser', {userId: user.id})}
-        />
-      </RowGroup>
-    );
-  }
 
   return (
     <Screen title={t('admin.users.title')}>
@@ -73,7 +50,12 @@ export function UserSearchScreen({navigation}) {
       <QueryList
         key={`${filter}/${searchText}`}
         query={query}
-        renderItem={renderUser}
+        renderItem={({item}) => (
+          <UserRow
+            user={item}
+            onPress={() => navigation.navigate('AdminUser', {userId: item.id})}
+          />
+        )}
         keyboardDismissMode="on-drag"
         emptyState={{
           icon: 'account-search-outline',
