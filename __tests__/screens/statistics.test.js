@@ -89,7 +89,7 @@ describe('Dashboard', () => {
 });
 
 test('signs out while the Dashboard and Rankings are mounted', async () => {
-  await cleanReport(user, await createReport(user));
+  await cleanReport(await createUser(), await createReport(user));
   const {services, navigate} = await renderApp({user, route: 'Rankings'});
   await screen.findByTestId('pinned-row');
   navigate('Dashboard');

@@ -13,3 +13,10 @@ export async function sendReport(categoryLabel) {
   await pressButton('Send');
   await screen.findByText('Report sent');
 }
+
+/** Sends a plastic report and leaves the result screen without waiting for the server. */
+export async function enqueueReport() {
+  await openLocationStep();
+  await pressButton('Send');
+  await pressButton('Leave for others');
+}

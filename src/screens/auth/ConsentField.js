@@ -3,7 +3,6 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {CheckboxRow} from '../../components/CheckboxRow';
-import {FieldMessage} from '../../components/FieldMessage';
 import {RowGroup} from '../../components/RowGroup';
 import {TextButton} from '../../components/TextButton';
 import {spacing} from '../../theme';
@@ -13,14 +12,13 @@ const DOCUMENT_NAMES = ['privacy', 'terms'];
 export function ConsentField({control}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {field, fieldState} = useController({
+  const {field} = useController({
     control,
     name: 'hasConsented',
     rules: {required: t('auth.consentRequired')},
   });
 
   return (
-    <View>
       <RowGroup>
         <CheckboxRow
           title={t('auth.consent')}
@@ -40,8 +38,6 @@ export function ConsentField({control}) {
           ))}
         </View>
       </RowGroup>
-      <FieldMessage error={fieldState.error?.message} />
-    </View>
   );
 }
 

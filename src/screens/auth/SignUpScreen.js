@@ -7,9 +7,11 @@ import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useCreateAccountMutation} from '../../store/accountsApi';
 import {setPendingProfile} from '../../store/sessionSlice';
 import {getNewPasswordRules} from '../../utils/validationRules';
+import {ConsentError} from './ConsentError';
 import {EmailField} from './EmailField';
 import {ProfileFields} from './ProfileFields';
 import {useProfileDefaults} from './useProfileDefaults';
@@ -19,10 +21,11 @@ export function SignUpScreen() {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const profileDefaults = useProfileDefaults();
-  const {control, handleSubmit, setFocus} = useForm({
+  const {control, handleSubmit, setFocus, formState} = useForm({
     defaultValues: {email: '', password: '', ...profileDefaults},
   });
   const [createAccount] = useCreateAccountMutation();
+  useDiscardGuard(formState.isDirty);
 
   const action = useAsyncAction(async ({email, password, ...profile}) => {
     dispatch(setPendingProfile(profile));
@@ -39,11 +42,12 @@ export function SignUpScreen() {
     <Screen
       title={t('auth.createAccount')}
       footer={
-        <SubmitButton
+        <><ConsentError control={control} />
+<SubmitButton
           action={action}
           label={t('auth.signUp')}
           onPress={handleSubmit(action.run)}
-        />
+        /></>
       }>
       <ScrollContent>
         <EmailField

@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {AppText} from '../../components/AppText';
 import {QueryList} from '../../components/QueryList';
 import {SectionHeading} from '../../components/SectionHeading';
-import {useFormatters} from '../../hooks/useFormatters';
-import {colors, spacing} from '../../theme';
+import {spacing} from '../../theme';
+import {LastSyncedCaption} from '../statistics/LastSyncedCaption';
 import {EntryCard} from './EntryCard';
 import {useSectionRows} from './useSectionRows';
 
@@ -20,11 +19,9 @@ function getRowType(row) {
 
 export function ContributionList({query, selection, onOpenOptions}) {
   const {t} = useTranslation();
-  const {formatRelativeTime} = useFormatters();
   const rows = useSectionRows(query.data, selection.sortKey);
   const tab = selection.status ?? 'all';
-  // Offline, the banner already gives the time.
-  const isStale = Boolean(query.error && query.syncedAt) && !query.isOffline;
+  const isStale = Boolean(query.error && query.syncedAt);
 
   function renderRow({item: row}) {
     return row.entry ? (
@@ -47,15 +44,7 @@ export function ContributionList({query, selection, onOpenOptions}) {
       skeletonShape="cards"
       ListHeaderComponent={
         isStale ? (
-          <AppText
-            variant="caption"
-            color={colors.textMuted}
-            isCentered
-            style={styles.lastSynced}>
-            {t('contributions.lastSynced', {
-              time: formatRelativeTime(query.syncedAt),
-            })}
-          </AppText>
+          <LastSyncedCaption query={query} style={styles.lastSynced} />
         ) : null
       }
       emptyState={{

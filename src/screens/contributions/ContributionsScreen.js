@@ -60,7 +60,6 @@ export function ContributionsScreen() {
       {openEntry && (
         <EntrySheet
           entry={openEntry}
-
           onDismiss={() => setOpenEntryId(null)}
         />
       )}

@@ -16,7 +16,7 @@ import {CommentSheet} from './CommentSheet';
 import {getEntryCapabilities, useEntryCommands} from './useEntryCommands';
 
 /** The options of one entry. It stays open until the chosen command succeeds, and shows its error. */
-export function EntrySheet({entry, onDismiss}) {
+export function EntrySheet({entry, onDismiss, onReportDeleted}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -61,6 +61,11 @@ export function EntrySheet({entry, onDismiss}) {
     }
   }
 
+  async function deleteReport() {
+    await commands.deleteReport();
+    onReportDeleted?.();
+  }
+
   function createDeleteOption(target, icon, runCommand) {
     return {
       label: t(`contributions.deleteLabels.${target}`),
@@ -92,7 +97,7 @@ export function EntrySheet({entry, onDismiss}) {
     canDeleteCleanup &&
       createDeleteOption('cleanup', 'undo-variant', commands.deleteCleanup),
     canChangeReport &&
-      createDeleteOption('report', 'trash-can-outline', commands.deleteReport),
+      createDeleteOption('report', 'trash-can-outline', deleteReport),
   ].filter(Boolean);
 
   if (isEditingComment) {

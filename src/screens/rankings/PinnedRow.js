@@ -12,10 +12,6 @@ export function PinnedRow({entry, rankingType}) {
   const {t} = useTranslation();
   const profile = useSelector(selectProfile);
 
-  // The screen stays mounted during the transition that follows a sign-out.
-  if (!profile) {
-    return null;
-  }
   return (
     <View testID="pinned-row" style={styles.row}>
       <RankingRow

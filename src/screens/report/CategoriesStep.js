@@ -5,10 +5,10 @@ import {Button} from '../../components/Button';
 import {CategoryGrid} from '../../components/CategoryGrid';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
+import {StepIntro} from '../../components/StepIntro';
 import {TextField} from '../../components/TextField';
 import {useCategories} from '../../hooks/useCategories';
 import {PhotoStrip} from './PhotoStrip';
-import {StepIntro} from '../../components/StepIntro';
 
 export function CategoriesStep({
   header,

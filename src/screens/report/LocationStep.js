@@ -6,10 +6,10 @@ import {LocationBanner} from '../../components/LocationBanner';
 import {PinPicker} from '../../components/PinPicker';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
+import {StepIntro} from '../../components/StepIntro';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCategories} from '../../hooks/useCategories';
-import {usePossibleDuplicate} from '../../hooks/usePossibleDuplicate';
 import {selectIsOnline} from '../../store/deviceSlice';
 import {selectProfile} from '../../store/sessionSlice';
 import {getRegionAround} from '../../utils/coordinates';
@@ -17,7 +17,7 @@ import {getCountryRegion} from '../../utils/countryRegions';
 import {DuplicateBanner} from './DuplicateBanner';
 import {HideNameRow} from './HideNameRow';
 import {PinStatus} from './PinStatus';
-import {StepIntro} from '../../components/StepIntro';
+import {usePossibleDuplicate} from './usePossibleDuplicate';
 
 const COORDINATE_DECIMALS = 5;
 
@@ -58,7 +58,7 @@ export function LocationStep({
   const isOnline = useSelector(selectIsOnline);
   const {countryCode} = useSelector(selectProfile);
   const [category] = useCategories().getCategories(categoryIds);
-  const duplicate = usePossibleDuplicate({position: pin, categoryIds});
+  const duplicate = usePossibleDuplicate(draft);
   const action = useAsyncAction(onSend);
   const label =
     sendLabel ?? (duplicate ? t('report.sendAnyway') : t('report.send'));

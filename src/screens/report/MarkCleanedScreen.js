@@ -1,3 +1,4 @@
+import {usePreventRemove} from '@react-navigation/native';
 import {getDistanceMeters, MAX_CLEANUP_DISTANCE_METERS} from '@tidypin/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -5,19 +6,21 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Banner} from '../../components/Banner';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
+import {StepIntro} from '../../components/StepIntro';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useConfirmDiscard} from '../../hooks/useConfirmDiscard';
 import {useIsReporter} from '../../hooks/useIsReporter';
 import {useOpenIncidents} from '../../hooks/useOpenIncidents';
 import {usePosition} from '../../hooks/usePosition';
-import {enqueueCleanup} from '../../store/queue';
+import {discardPhoto, enqueueCleanup} from '../../store/queue';
 import {selectProfile} from '../../store/sessionSlice';
+import {isBackAction} from '../../utils/isBackAction';
 import {CleanupPositionBanner} from './CleanupPositionBanner';
 import {HideNameRow} from './HideNameRow';
 import {openAboveMenu} from './openAboveMenu';
 import {PhotoEditor} from './PhotoEditor';
 import {SafetyNotice} from './SafetyNotice';
-import {StepIntro} from '../../components/StepIntro';
 import {useNameVisibility} from './useNameVisibility';
 import {usePhotoPicker} from './usePhotoPicker';
 
@@ -27,6 +30,7 @@ export function MarkCleanedScreen({navigation, route}) {
   const {report} = route.params;
   const {t} = useTranslation();
   const dispatch = useDispatch();
+  const confirmDiscard = useConfirmDiscard();
   const profile = useSelector(selectProfile);
   const location = usePosition();
   const incidents = useOpenIncidents(report.id);
@@ -57,6 +61,20 @@ export function MarkCleanedScreen({navigation, route}) {
       }),
     );
     openAboveMenu(navigation, 'CleanupSent', {reportId: report.id});
+  });
+
+  function removePhoto() {
+    dispatch(discardPhoto(photoFileName));
+    setPhotoFileName(null);
+  }
+
+  usePreventRemove(photoFileName !== null, async ({data}) => {
+    if (!isBackAction(data.action)) {
+      navigation.dispatch(data.action);
+    } else if (await confirmDiscard()) {
+      navigation.dispatch(data.action);
+      dispatch(discardPhoto(photoFileName));
+    }
   });
 
   if (isUnsafe && !isSafetyConfirmed) {
@@ -96,7 +114,7 @@ export function MarkCleanedScreen({navigation, route}) {
           fileNames={photoFileName ? [photoFileName] : []}
           maxCount={1}
           photoPicker={photoPicker}
-          onRemove={() => setPhotoFileName(null)}
+          onRemove={removePhoto}
         />
         {isReporter ? (
           <Banner

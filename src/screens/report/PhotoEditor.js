@@ -1,18 +1,21 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {IconButton} from '../../components/IconButton';
+import {StyleSheet, View} from 'react-native';
 import {Photo} from '../../components/Photo';
 import {Touchable} from '../../components/Touchable';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useServices} from '../../hooks/useServices';
 import {colors, radii, spacing} from '../../theme';
 import {PhotoPickerBanner} from './PhotoPickerBanner';
+import {PhotoPreview} from './PhotoPreview';
 import {PhotoSourceTile} from './PhotoSourceTile';
 
 const TILE_HEIGHT = 96;
 
-/** A large preview above the thumbnails and, below the photo limit, the camera and gallery tiles. */
+/**
+ * A large preview above the thumbnails and, below the photo limit, the camera and gallery tiles.
+ * Without a photo the tiles replace the preview, which would push them off a small screen.
+ */
 export function PhotoEditor({fileNames, maxCount, photoPicker, onRemove}) {
   const {t} = useTranslation();
   const {fileSystem} = useServices();
@@ -22,39 +25,16 @@ export function PhotoEditor({fileNames, maxCount, photoPicker, onRemove}) {
     ? selectedFileName
     : fileNames.at(-1);
   const hasRoom = fileNames.length < maxCount;
-  const sourceTileStyle = isLargeText ? styles.wideTile : styles.tile;
+  const hasPreview = fileNames.length > 0 || photoPicker.isPending;
+  const rowTileStyle = isLargeText ? styles.wideTile : styles.tile;
+  const sourceTileStyle = hasPreview ? rowTileStyle : styles.columnTile;
 
   return (
     <>
       <PhotoPickerBanner photoPicker={photoPicker} />
-      <View style={styles.preview}>
-        <Photo
-          uri={previewFileName && fileSystem.getPhotoUri(previewFileName)}
-          label={t('report.photos.preview')}
-          icon="camera-outline"
-          iconSize={56}
-          style={StyleSheet.absoluteFill}
-        />
-        {photoPicker.isPending && (
-          <ActivityIndicator
-            aria-label={t('common.loading')}
-            size="large"
-            color={colors.primary}
-            style={styles.spinner}
-          />
-        )}
-        {previewFileName && (
-          <IconButton
-            isFloating
-            icon="delete-outline"
-            label={t('report.photos.remove')}
-            onPress={() => onRemove(previewFileName)}
-            style={styles.removeButton}
-          />
-        )}
-      </View>
+      {hasPreview && (<PhotoPreview fileName={previewFileName} isPending={photoPicker.isPending} onRemove={onRemove} />)}
       {(hasRoom || maxCount > 1) && (
-        <View style={styles.tiles}>
+        <View style={hasPreview ? styles.row : styles.column}>
           {fileNames.map((fileName, index) => (
             <Touchable
               key={fileName}
@@ -97,16 +77,9 @@ export function PhotoEditor({fileNames, maxCount, photoPicker, onRemove}) {
 }
 
 const styles = StyleSheet.create({
-  preview: {
-    flexGrow: 1,
-    minHeight: 160,
-    borderRadius: radii.card,
-    backgroundColor: colors.overlay,
-    overflow: 'hidden',
-  },
-  spinner: {flex: 1, backgroundColor: colors.backdrop},
-  removeButton: {position: 'absolute', top: spacing.sm, end: spacing.sm},
-  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  column: {flexGrow: 1, gap: spacing.sm},
+  columnTile: {flexDirection: 'row', minHeight: 64},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   tile: {minHeight: TILE_HEIGHT},
   wideTile: {flexBasis: '100%', flexDirection: 'row'},
   thumbnail: {

@@ -4,9 +4,9 @@ import {useDispatch} from 'react-redux';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
+import {StepIntro} from '../../components/StepIntro';
 import {discardPhoto} from '../../store/queue';
 import {PhotoEditor} from './PhotoEditor';
-import {StepIntro} from '../../components/StepIntro';
 
 export function PhotosStep({
   header,
@@ -17,7 +17,6 @@ export function PhotosStep({
   onNext,
 }) {
   const {t} = useTranslation();
-
   const dispatch = useDispatch();
 
   function removePhoto(fileName) {

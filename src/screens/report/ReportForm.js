@@ -16,8 +16,6 @@ const STEP_COMPONENTS = {
   location: LocationStep,
 };
 const STEP_NAMES = Object.keys(STEP_COMPONENTS);
-// The last step is the result screen.
-const STEP_COUNT = STEP_NAMES.length + 1;
 
 function addPhoto(draft, fileName) {
   const photoFileNames = [...draft.photoFileNames, fileName].slice(
@@ -41,7 +39,7 @@ function addPhoto(draft, fileName) {
  * Steps 1 to 3 of Trash Found. updateDraft takes a function from the current draft to the changed
  * fields. onExit receives the navigation action when the user goes back from the first step.
  */
-export function ReportForm({title, draft, updateDraft, onExit, ...stepProps}) {
+export function ReportForm({title, hasResultStep, draft, updateDraft, onExit, ...stepProps}) {
   const navigation = useNavigation();
   const location = usePosition();
   const photoPicker = usePhotoPicker({
@@ -84,7 +82,7 @@ export function ReportForm({title, draft, updateDraft, onExit, ...stepProps}) {
         <StepHeader
           title={title}
           stepIndex={stepIndex}
-          stepCount={STEP_COUNT}
+          stepCount={STEP_NAMES.length + (hasResultStep ? 1 : 0)}
         />
       }
       draft={draft}

@@ -72,6 +72,7 @@ export function TrashFoundScreen({navigation}) {
       <ReportForm
         key={draft.clientId}
         title={t('common.trashFound')}
+        hasResultStep
         draft={draft}
         updateDraft={updateDraft}
         notice={isInitialDraft && <ResumedDraftBanner />}

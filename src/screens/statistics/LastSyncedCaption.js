@@ -7,7 +7,7 @@ import {colors} from '../../theme';
 const UPDATE_INTERVAL_MS = 30_000;
 
 /** Offline, QueryView's banner states the time instead. */
-export function LastSyncedCaption({query}) {
+export function LastSyncedCaption({query, style}) {
   const {t} = useTranslation();
   const {formatRelativeTime} = useFormatters();
   const [, rerender] = useReducer(renderCount => renderCount + 1, 0);
@@ -21,7 +21,7 @@ export function LastSyncedCaption({query}) {
     return null;
   }
   return (
-    <AppText variant="caption" color={colors.textMuted} isCentered>
+    <AppText variant="caption" color={colors.textMuted} isCentered style={style}>
       {t('statistics.lastSynced', {time: formatRelativeTime(query.syncedAt)})}
     </AppText>
   );

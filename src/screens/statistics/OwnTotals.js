@@ -9,10 +9,6 @@ export function OwnTotals() {
   const {t} = useTranslation();
   const profile = useSelector(selectProfile);
 
-  // The screen stays mounted during the transition that follows a sign-out.
-  if (!profile) {
-    return null;
-  }
   return (
     <>
       <StatTiles

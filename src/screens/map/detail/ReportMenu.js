@@ -8,10 +8,11 @@ import {IconButton} from '../../../components/IconButton';
 import {useOwnOrganisation} from '../../../hooks/useOwnOrganisation';
 import {selectProfile} from '../../../store/sessionSlice';
 import {ReportModerationSheet} from '../../admin/ReportModerationSheet';
+import {OwnReportSheet} from './OwnReportSheet';
 import {useOpenInMaps} from './useOpenInMaps';
 
 /** The overflow menu. isStored is false for a report that only the queue holds. */
-export function ReportMenu({report, isStored, onReportAbuse}) {
+export function ReportMenu({report, isStored, isReporter, onReportAbuse}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openDestination = useOpenInMaps(report);
@@ -25,6 +26,7 @@ export function ReportMenu({report, isStored, onReportAbuse}) {
     isInsideBoundingBox(report, organisation.territoryBBox);
 
   const actions = [
+    isReporter && {icon: 'pencil-outline', label: t('map.detail.manageReport'), onPress: () => setOpenSheet('ownReport')},
     {
       icon: 'navigation-variant',
       label: t('map.openInMaps'),
@@ -62,6 +64,7 @@ export function ReportMenu({report, isStored, onReportAbuse}) {
         actions={actions}
         onDismiss={closeSheet}
       />
+      {openSheet === 'ownReport' && <OwnReportSheet report={report} onDismiss={closeSheet} />}
       <ReportModerationSheet
         isVisible={openSheet === 'moderation'}
         report={report}

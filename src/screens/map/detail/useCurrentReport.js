@@ -24,6 +24,13 @@ function applyQueueItem(report, item) {
   if (item.isDeleted && !item.isFailed) {
     return {...currentReport, status: 'removed'};
   }
+  if (item.update && currentReport.status === 'uncleaned') {
+    return {
+      ...currentReport,
+      comment: item.update.comment,
+      reporterId: getAuthorId(item),
+    };
+  }
   if (item.cleanupResult && currentReport.status === 'uncleaned') {
     return {
       ...currentReport,

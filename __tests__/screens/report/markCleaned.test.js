@@ -1,13 +1,13 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {getGeohash} from '@tidypin/domain';
-import {DEMO_POSITION} from '../../dev/seed/demoAccounts';
-import {firestore} from '../../functions/src/core/firebase';
-import {pressButton, pressControl} from '../support/controls';
-import {readCollection, resetEmulators} from '../support/emulators';
-import {renderApp} from '../support/renderApp';
-import {openLocationStep, sendReport} from '../support/reportFlow';
-import {cleanReport, createReport} from '../support/reports';
-import {createUser} from '../support/users';
+import {DEMO_POSITION} from '../../../dev/seed/demoAccounts';
+import {firestore} from '../../../functions/src/core/firebase';
+import {pressButton, pressControl} from '../../support/controls';
+import {readCollection, resetEmulators} from '../../support/emulators';
+import {renderApp} from '../../support/renderApp';
+import {openLocationStep, sendReport} from '../../support/reportFlow';
+import {cleanReport, createReport} from '../../support/reports';
+import {createUser} from '../../support/users';
 
 async function openCleanup(report, device) {
   const user = await createUser({displayName: 'Tomás R.'});
@@ -56,6 +56,19 @@ test("another user's report cannot be confirmed without a photo", async () => {
   await pressButton('Remove photo');
 
   expect(screen.getByRole('button', {name: 'Confirm cleanup'})).toBeDisabled();
+});
+
+test('going back asks before it discards the after photo', async () => {
+  const {services} = await openCleanup(await createReport(await createUser()));
+  await pressButton('Camera');
+  await screen.findByRole('button', {name: 'Remove photo'});
+
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  await waitFor(async () =>
+    expect(await services.fileSystem.listPhotos()).toEqual([]),
+  );
 });
 
 test('hazardous trash shows the form only after the safety notice is confirmed', async () => {

@@ -1,5 +1,5 @@
 import {DAY_MS} from '@tidypin/domain';
-import {sortByDistance} from './geoSearch/areas';
+import {sortByDistance} from '../../utils/geoSearch/areas';
 
 export const DUPLICATE_RADIUS_METERS = 10;
 
@@ -15,7 +15,8 @@ export function findPossibleDuplicate(reports, {position, categoryIds, now}) {
   const similarReports = reports.filter(
     report =>
       areSetsEqual(report.categoryIds, categoryIds) &&
-      now - new Date(report.createdAt) <= DAY_MS,
+      // A queued report has no createdAt.
+      now - new Date(report.createdAt ?? report.capturedAt) <= DAY_MS,
   );
   const [nearest] = sortByDistance(similarReports, position);
   return nearest?.distanceMeters <= DUPLICATE_RADIUS_METERS ? nearest : null;

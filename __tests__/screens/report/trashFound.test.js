@@ -1,14 +1,14 @@
 import {screen} from '@testing-library/react-native';
-import {DEMO_POSITION} from '../../dev/seed/demoAccounts';
-import {AppError} from '../../src/utils/errors';
-import {fillField, pressButton, pressControl} from '../support/controls';
-import {readCollection, resetEmulators} from '../support/emulators';
-import {dragMarker, pressMap} from '../support/maps';
-import {renderApp} from '../support/renderApp';
-import {openLocationStep, sendReport} from '../support/reportFlow';
-import {createReport, offsetPosition} from '../support/reports';
-import {createUser} from '../support/users';
-import {waitUntilStored} from '../support/waitUntilStored';
+import {DEMO_POSITION} from '../../../dev/seed/demoAccounts';
+import {AppError} from '../../../src/utils/errors';
+import {fillField, pressButton, pressControl} from '../../support/controls';
+import {readCollection, resetEmulators} from '../../support/emulators';
+import {dragMarker, pressMap} from '../../support/maps';
+import {renderApp} from '../../support/renderApp';
+import {enqueueReport, openLocationStep, sendReport} from '../../support/reportFlow';
+import {createReport, offsetPosition} from '../../support/reports';
+import {createUser} from '../../support/users';
+import {waitUntilStored} from '../../support/waitUntilStored';
 
 const OTHER_POSITION = offsetPosition(DEMO_POSITION, 80);
 
@@ -47,6 +47,17 @@ describe('photos', () => {
 
     expect(screen.getByRole('button', {name: 'Gallery'})).toBeOnTheScreen();
     expect(screen.queryByRole('button', {name: 'Camera'})).toBeNull();
+  });
+
+  test('without a photo, no empty preview precedes the camera and gallery', async () => {
+    await renderSignedIn();
+    await pressButton('Trash found');
+    await pressButton('Back');
+
+    await pressButton('Remove photo');
+
+    expect(screen.queryByLabelText('Selected photo')).toBeNull();
+    expect(screen.getByRole('button', {name: 'Camera'})).toBeEnabled();
   });
 
   test('a photo that cannot be resized shows the reason', async () => {
@@ -114,8 +125,10 @@ describe('location', () => {
     expect(await screen.findByText('48.86740, 2.36360')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Send'})).toBeEnabled();
   });
+});
 
-  test('a possible duplicate can still be sent', async () => {
+describe('a possible duplicate', () => {
+  test('can still be sent', async () => {
     await createReport(await createUser(), offsetPosition(DEMO_POSITION, 8));
     await renderSignedIn();
     await openLocationStep('Plastic');
@@ -125,6 +138,31 @@ describe('location', () => {
     await screen.findByText('Report sent');
 
     expect(await readCollection('reports')).toHaveLength(2);
+  });
+
+  test("is found among the user's queued reports", async () => {
+    await renderSignedIn({device: {isOnline: false}});
+    await enqueueReport();
+
+    await openLocationStep();
+
+    expect(await screen.findByText('Possible duplicate')).toBeOnTheScreen();
+  });
+
+  test('is not a report whose cleanup is queued', async () => {
+    const user = await createUser();
+    await createReport(user);
+    const {setDevice} = await renderApp({user});
+    await pressButton(/^Pin · Plastic/);
+    setDevice({isOnline: false});
+    await pressButton(/^Mark cleaned/);
+    await pressButton('Confirm cleanup');
+    await pressButton('Done');
+
+    await openLocationStep();
+
+    await screen.findByText('Is the pin right?');
+    expect(screen.queryByText('Possible duplicate')).toBeNull();
   });
 });
 

@@ -1,14 +1,14 @@
 // The app's own queries for My Contributions, under the real rules.
-import {DEMO_POSITION} from '../../dev/seed/demoAccounts';
+import {DEMO_POSITION} from '../../../dev/seed/demoAccounts';
 import {
   CONTRIBUTIONS_PAGE_SIZE,
   fetchContribution,
   fetchContributionsPage,
-} from '../../src/services/firebase/contributions';
-import {createTestServices} from '../support/createTestServices';
-import {resetEmulators} from '../support/emulators';
-import {createAuthUser} from '../support/users';
-import {writeDocuments} from '../support/writeDocuments';
+} from '../../../src/services/firebase/contributions';
+import {createTestServices} from '../../support/createTestServices';
+import {resetEmulators} from '../../support/emulators';
+import {createAuthUser} from '../../support/users';
+import {writeDocuments} from '../../support/writeDocuments';
 
 const BY_DATE = {status: null, sortKey: 'date'};
 

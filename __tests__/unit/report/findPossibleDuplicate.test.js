@@ -1,6 +1,6 @@
 import {DAY_MS} from '@tidypin/domain';
 import {DEMO_POSITION as position} from '../../../dev/seed/demoAccounts';
-import {findPossibleDuplicate} from '../../../src/utils/findPossibleDuplicate';
+import {findPossibleDuplicate} from '../../../src/screens/report/findPossibleDuplicate';
 import {createDocument} from '../../support/geoSearch/createDocument';
 
 const now = Date.UTC(2027, 0, 10);
