@@ -18,6 +18,8 @@ const ESM_PACKAGES = [
 ];
 
 const baseProject = {
+  testEnvironment:
+    '<rootDir>/__tests__/support/jest/TimerCleanupEnvironment.js',
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
 };
 
@@ -44,10 +46,17 @@ const nodeProject = {
   transform: {'\\.m?js$': nodeTransformer},
 };
 
+const rulesProject = {
+  ...nodeProject,
+  resolver: '<rootDir>/__tests__/support/jest/resolveFirebase.js',
+  setupFiles: ['<rootDir>/__tests__/support/jest/setUpFirestoreTransport.js'],
+};
+
 const appProject = {
   ...baseProject,
   preset: '@react-native/jest-preset',
-  resolver: '<rootDir>/__tests__/support/jest/resolver.js',
+  testEnvironmentOptions: {customExportConditions: ['require', 'react-native']},
+  resolver: '<rootDir>/__tests__/support/jest/resolveAppModule.js',
   transform: {
     '/node_modules/.+\\.(m?js|tsx?)$':
       '<rootDir>/__tests__/support/jest/libraryTransformer.js',
@@ -57,7 +66,7 @@ const appProject = {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   setupFiles: [
-    '<rootDir>/dev/fakes/fetchGate.js',
+    '<rootDir>/__tests__/support/jest/setUpFirestoreTransport.js',
     '<rootDir>/__tests__/support/jest/removeNonHermesApis.js',
     '<rootDir>/__tests__/support/jest/setUpNativeLibraries.js',
   ],
@@ -92,17 +101,6 @@ function addEmulators(config) {
   };
 }
 
-/** For the suites whose Firestore client opens gRPC listen streams. */
-function addRetry(config) {
-  return {
-    ...config,
-    setupFilesAfterEnv: [
-      ...config.setupFilesAfterEnv,
-      '<rootDir>/__tests__/support/jest/retryFailedTests.js',
-    ],
-  };
-}
-
 module.exports = {
   // Each worker has its own set of emulators.
   maxWorkers: os.availableParallelism() >= 4 ? 3 : 2,
@@ -111,10 +109,10 @@ module.exports = {
   workerIdleMemoryLimit: '1500MB',
   projects: [
     defineProject('unit', appProject),
-    defineProject('rules', addRetry(addEmulators(nodeProject))),
+    defineProject('rules', addEmulators(rulesProject)),
     defineProject('functions', addEmulators(nodeProject)),
-    defineProject('screens', addRetry(addEmulators(appProject))),
-    defineProject('acceptance', addRetry(addEmulators(appProject))),
+    defineProject('screens', addEmulators(appProject)),
+    defineProject('acceptance', addEmulators(appProject)),
     defineProject('e2e', addEmulators(nodeProject)),
     defineProject('native', nodeProject),
   ],

@@ -1,5 +1,5 @@
 // Firebase Auth's Node build captures fetch when it loads, so this module must load before it.
-const platformFetch = global.fetch;
+export const platformFetch = global.fetch;
 const gates = new Set();
 
 export function waitForGates(url) {

@@ -19,5 +19,3 @@ const timers = [];
 export function cancelAppTimers() {
   timers.splice(0).forEach(timer => clearTimeout(timer));
 }
-
-afterAll(cancelAppTimers);

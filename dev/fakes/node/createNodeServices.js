@@ -20,7 +20,6 @@ import {createFakeImageResizer} from './fakeImageResizer';
 import {fakeMaps} from './fakeMaps';
 import {createFakeShare} from './fakeShare';
 import {createFakeStorage} from './fakeStorage';
-import {startFirestoreProxy} from './startFirestoreProxy';
 import {writeCameraPhoto} from './writeCameraPhoto';
 
 const nodeFiles = {
@@ -36,15 +35,7 @@ export async function createNodeServices() {
   const host = LOOPBACK_HOST;
   const ports = getPorts(getTestPortOffset());
   const network = createFakeNetwork();
-  const proxy = await startFirestoreProxy({
-    network,
-    emulatorPort: ports.firestore,
-  });
-  const firebase = createEmulatorFirebase({
-    host,
-    ports: {...ports, firestore: proxy.port},
-    appName: randomUUID(),
-  });
+  const firebase = createEmulatorFirebase({host, ports, appName: randomUUID()});
   const disconnect = connectFirebaseToNetwork({firebase, network, host, ports});
   const sharedFakes = createFakeServices({
     network,
@@ -73,7 +64,6 @@ export async function createNodeServices() {
       sharedFakes.mediaStore.setFault(null);
       await deleteApp(firebase.auth.app);
       disconnect();
-      proxy.stop();
       await fs.rm(directory, {recursive: true, force: true, maxRetries: 3});
     },
   };

@@ -13,6 +13,7 @@ import {
   getEmulatorMediaUrl,
 } from '../../fakes/emulatorFirebase';
 import {createFakeNetwork} from '../../fakes/fakeNetwork';
+import {gateXhrRequests} from '../../fakes/gateXhrRequests';
 import {MapView} from '../map/MapView';
 import {Marker} from '../map/Marker';
 import {Circle, Polygon} from '../map/shapes';
@@ -24,7 +25,6 @@ import {createBrowserShare} from './browserShare';
 import {browserStorage} from './browserStorage';
 import {chooseFiles} from './chooseFiles';
 import {drawCameraPhoto} from './drawCameraPhoto';
-import {gateXhrRequests} from './gateXhrRequests';
 import {readBlob} from './readBlob';
 
 async function choosePhotos(maxCount) {

@@ -1,8 +1,8 @@
-import {waitForGates} from '../../fakes/fetchGate';
+import {waitForGates} from './fetchGate';
 
 /** Applies the fetch gates to XMLHttpRequest, which Firestore uses for count queries. */
 export function gateXhrRequests() {
-  window.XMLHttpRequest = class extends window.XMLHttpRequest {
+  global.XMLHttpRequest = class extends global.XMLHttpRequest {
     open(method, url, ...options) {
       this.requestUrl = String(url);
       super.open(method, url, ...options);
