@@ -18,8 +18,7 @@ const ESM_PACKAGES = [
 ];
 
 const baseProject = {
-  testEnvironment:
-    '<rootDir>/__tests__/support/jest/TimerCleanupEnvironment.js',
+  testEnvironment: '<rootDir>/__tests__/support/jest/CleanExitEnvironment.js',
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
 };
 
