@@ -127,9 +127,7 @@ describe('sign-up', () => {
 
     await pressButton('Sign up');
 
-    expect(
-      await screen.findByText(/^Tick the box/),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText(/^Tick the box/)).toBeOnTheScreen();
     expect((await auth.listUsers()).users).toEqual([]);
   });
 

@@ -29,4 +29,3 @@ export async function chooseOption(label) {
   await pressButton(/^More options/);
   await pressButton(label);
 }
-

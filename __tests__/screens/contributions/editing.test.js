@@ -1,7 +1,15 @@
 import {screen} from '@testing-library/react-native';
-import {chooseOption, expectTitles, openContributions} from '../../support/contributions';
+import {
+  chooseOption,
+  expectTitles,
+  openContributions,
+} from '../../support/contributions';
 import {fillField, pressButton, pressControl} from '../../support/controls';
-import {readCollection, readDocument, resetEmulators} from '../../support/emulators';
+import {
+  readCollection,
+  readDocument,
+  resetEmulators,
+} from '../../support/emulators';
 import {enqueueReport} from '../../support/reportFlow';
 import {cleanReport, createReport} from '../../support/reports';
 import {createUser} from '../../support/users';
@@ -143,4 +151,3 @@ describe('a queued report', () => {
     expect(await services.fileSystem.listPhotos()).toEqual([]);
   });
 });
-

@@ -81,7 +81,8 @@ describe('the list', () => {
 
 test('a cold start in airplane mode shows the cache and sends to the queue before Firebase Auth answers', async () => {
   await createReport(user, {comment: 'Jars', categoryIds: ['glass']});
-  const {services, setDevice, navigate, restartApp} = await openContributions(user);
+  const {services, setDevice, navigate, restartApp} =
+    await openContributions(user);
   const {auth} = services.firebase;
   setDevice({isOnline: false});
   jest.replaceProperty(auth, 'currentUser', null);

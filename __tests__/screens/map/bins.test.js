@@ -17,10 +17,13 @@ async function openNewReport(overrides) {
 
 describe('Nearest suitable bin', () => {
   const createBinAt = (meters, overrides) =>
-    createBin({orgId: 'council'}, {
-      ...offsetPosition(DEMO_POSITION, meters),
-      ...overrides,
-    });
+    createBin(
+      {orgId: 'council'},
+      {
+        ...offsetPosition(DEMO_POSITION, meters),
+        ...overrides,
+      },
+    );
 
   test('lists the active matching bins within 2 km, nearest first', async () => {
     await createBinAt(1900, {categoryIds: ['metal', 'paper']});
@@ -59,4 +62,3 @@ test("Bin Detail offers editing to the bin's organisation", async () => {
 
   expect(await screen.findByRole('button', {name: 'Edit'})).toBeOnTheScreen();
 });
-

@@ -10,7 +10,7 @@ import {
   createOrganisationMember,
 } from '../../support/organisations';
 import {renderApp} from '../../support/renderApp';
-import {enqueueReport} from '../../support/reportFlow';
+import {enqueueReport, sendReport} from '../../support/reportFlow';
 import {cleanReport, createReport, offsetPosition} from '../../support/reports';
 import {createAdmin, createUser} from '../../support/users';
 import {waitUntil} from '../../support/waitUntil';
@@ -245,6 +245,25 @@ describe('"Manage my report"', () => {
     await pressButton('Delete');
 
     expect(await screen.findByText('0 to clean within 5 km')).toBeOnTheScreen();
+  });
+
+  test('shows a new comment that is still queued', async () => {
+    const {setDevice, navigate} = await renderApp({user: reporter});
+    await sendReport();
+    const [{id}] = await readCollection('reports');
+    navigate('TrashDetail', {reportId: id});
+    await screen.findByText('Uncleaned');
+    setDevice({isOnline: false});
+    await pressButton(/^Mark cleaned/);
+    await pressButton('Confirm cleanup');
+    await pressButton('Done');
+    navigate('TrashDetail', {reportId: id});
+
+    await editComment('Cans by the gate');
+
+    expect(
+      await screen.findByRole('heading', {name: 'Cans by the gate'}),
+    ).toBeOnTheScreen();
   });
 
   test('hides the name of a report that is still queued', async () => {

@@ -5,7 +5,11 @@ import {fillField, pressButton, pressControl} from '../../support/controls';
 import {readCollection, resetEmulators} from '../../support/emulators';
 import {dragMarker, pressMap} from '../../support/maps';
 import {renderApp} from '../../support/renderApp';
-import {enqueueReport, openLocationStep, sendReport} from '../../support/reportFlow';
+import {
+  enqueueReport,
+  openLocationStep,
+  sendReport,
+} from '../../support/reportFlow';
 import {createReport, offsetPosition} from '../../support/reports';
 import {createUser} from '../../support/users';
 import {waitUntilStored} from '../../support/waitUntilStored';

@@ -26,7 +26,20 @@ export const scenarios = [
   {
     name: 'sign-up-invalid',
     route: 'SignUp',
+    isMain: true,
     steps: ({press}) => press('button', 'auth.signUp'),
+  },
+  {
+    name: 'sign-up-email-in-use',
+    route: 'SignUp',
+    async steps({fill, press}) {
+      const {email, password, displayName} = DEMO_ACCOUNTS.citizen;
+      await fill('auth.email', email);
+      await fill('auth.password', password);
+      await fill('common.displayName', displayName);
+      await press('checkbox', 'auth.consent');
+      await press('button', 'auth.signUp');
+    },
   },
   {
     name: 'country',

@@ -1,29 +1,55 @@
 import {DEMO_ACCOUNTS} from '../../seed/demoAccounts';
-
-const QUEUED_COMMENT = 'Cans in the flower bed';
+import {
+  cleanAsOtherUser,
+  enqueueOwnCleanup,
+  enqueueReport,
+  prepareSender,
+  prepareSenderAtDailyLimit,
+  REPORT_COMMENT,
+} from '../reportSteps';
 
 const base = {account: DEMO_ACCOUNTS.citizen, route: 'Contributions'};
 const emptyBase = {...base, account: DEMO_ACCOUNTS.newcomer};
 
-/** Sends a report that `device` keeps from the server, so the demo data stays as it is. */
-async function queueReport({press, fill, setDevice}, device) {
-  await setDevice(device);
-  await press('button', 'common.trashFound');
-  await press('checkbox', 'Metal');
-  await fill('report.categories.comment', QUEUED_COMMENT);
-  await press('button', 'common.next');
-  await press('button', /^Send/);
-  await press('button', 'report.sent.leave');
-}
-
 function openQueuedOptions({press}) {
-  return press('button', `More options · ${QUEUED_COMMENT}`);
+  return press('button', `More options · ${REPORT_COMMENT}`);
 }
 
 async function chooseUncleanedOption(phone, labelKey) {
   await phone.press('tab', 'common.uncleaned');
   await phone.press('button', /^More options/);
   await phone.press('button', labelKey);
+}
+
+async function deleteQueued(phone, target) {
+  await openQueuedOptions(phone);
+  await phone.press('button', `contributions.deleteLabels.${target}`);
+  await phone.press('button', 'common.delete');
+}
+
+async function replaceCleanupWithComment(phone) {
+  await openQueuedOptions(phone);
+  await phone.press('button', 'contributions.editComment');
+  await phone.fill('contributions.comment', `${REPORT_COMMENT} and the bench`);
+  await phone.press('button', 'common.save');
+  await deleteQueued(phone, 'cleanup');
+}
+
+/** The notice for a queued stage whose report another user cleans first. changeItem starts from a queued cleanup. */
+function defineConflict(stageType, changeItem) {
+  return {
+    name: `conflict-${stageType}`,
+    route: base.route,
+    prepare: prepareSender,
+    async steps(phone, {account}) {
+      await enqueueOwnCleanup(phone);
+      await phone.press('button', 'common.done');
+      await changeItem?.(phone);
+      await cleanAsOtherUser(account);
+      await phone.setDevice({isOnline: true});
+      await phone.findByText(`contributions.conflicts.${stageType}`);
+    },
+  };
 }
 
 export const scenarios = [
@@ -73,13 +99,25 @@ export const scenarios = [
   }).map(([name, device]) => ({
     ...base,
     name,
-    steps: phone => queueReport(phone, device),
+    steps: phone => enqueueReport(phone, device),
   })),
+  {
+    ...base,
+    name: 'daily-limit',
+    prepare: prepareSenderAtDailyLimit,
+    async steps(phone) {
+      await enqueueReport(phone, {});
+      await phone.findByText('errors.daily-limit-reached');
+    },
+  },
+  defineConflict('cleanup'),
+  defineConflict('update', replaceCleanupWithComment),
+  defineConflict('removal', phone => deleteQueued(phone, 'report')),
   {
     ...base,
     name: 'queued-options',
     async steps(phone) {
-      await queueReport(phone, {isOnline: false});
+      await enqueueReport(phone, {isOnline: false});
       await openQueuedOptions(phone);
     },
   },
@@ -87,14 +125,12 @@ export const scenarios = [
     ...base,
     name: 'pending-deletion',
     async steps(phone) {
-      await queueReport(phone, {mediaFault: 'slow'});
+      await enqueueReport(phone, {mediaFault: 'slow'});
       // The upload finishes and the submission starts, but never reaches the server.
       await phone.setDevice({serverState: 'failing'});
       await phone.setDevice({mediaFault: null});
       await phone.setDevice({isOnline: false});
-      await openQueuedOptions(phone);
-      await phone.press('button', 'contributions.deleteLabels.report');
-      await phone.press('button', 'common.delete');
+      await deleteQueued(phone, 'report');
     },
   },
   {

@@ -6,6 +6,7 @@ import {
 } from '../../seed/demoAccounts';
 import {DEMO_BIN_IDS, DEMO_INCIDENT_IDS} from '../../seed/demoOrganisationIds';
 import {defineQueryStates} from '../defineQueryStates';
+import {enqueueReport, REPORT_COMMENT} from '../reportSteps';
 
 const openReport = reportId => ({route: 'TrashDetail', params: {reportId}});
 const openBin = binId => ({route: 'BinDetail', params: {binId}});
@@ -49,6 +50,32 @@ export const scenarios = [
       await press('button', 'report.cleanup.confirm');
       await navigate(route, params);
     },
+  },
+  {
+    name: 'trash-detail-failed-cleanup',
+    ...nearbyReport,
+    device: {mediaFault: 'refuse'},
+    async steps({press, navigate}, {route, params}) {
+      await press('button', 'map.cleanup.markCleaned', {count: 2});
+      await press('button', 'report.photos.camera');
+      await press('button', 'report.cleanup.confirm');
+      await navigate(route, params);
+    },
+  },
+  ...Object.entries({
+    'trash-detail-queued': {isOnline: false},
+    'trash-detail-failed': {mediaFault: 'refuse'},
+  }).map(([name, device]) => ({
+    name,
+    async steps(phone) {
+      await enqueueReport(phone, device);
+      await phone.press('button', new RegExp(`^${REPORT_COMMENT}`));
+    },
+  })),
+  {
+    name: 'trash-detail-own-menu',
+    ...openReport(DEMO_REPORT_IDS.own),
+    steps: ({press}) => press('button', 'common.moreOptions'),
   },
   {
     name: 'trash-detail-menu',

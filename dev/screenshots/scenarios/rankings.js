@@ -69,6 +69,14 @@ export const scenarios = [
     name: 'rankings-locator',
     steps: ({press}) => press('tab', 'rankings.types.locator'),
   },
+  {
+    ...rankings,
+    name: 'rankings-scrolled',
+    async steps({press, scroll}) {
+      await press('radio', 'rankings.periods.allTime');
+      await scroll(2000);
+    },
+  },
   {...rankings, name: 'rankings-unranked', account: DEMO_ACCOUNTS.newcomer},
   {
     ...rankings,

@@ -1,41 +1,40 @@
-import {createUser} from '../../../__tests__/support/users';
 import {readDocument} from '../../../__tests__/support/emulators';
 import {DEMO_ACCOUNTS, DEMO_REPORT_IDS} from '../../seed/demoAccounts';
+import {replaceCollections} from '../replaceCollections';
+import {
+  cleanAsOtherUser,
+  enqueueOwnCleanup,
+  enqueueReport,
+  openCategoriesStep,
+  openForm,
+  openLocationStep,
+  prepareSender,
+  prepareSenderAtDailyLimit,
+  REPORT_COMMENT,
+  sendReport,
+} from '../reportSteps';
 
 const account = DEMO_ACCOUNTS.citizen;
-
-// A scenario that really sends uses a new account in another city, so the demo map stays as seeded.
-const SENDING = {
-  prepare: async () => ({
-    account: await createUser({displayName: 'Louis T.'}),
-    device: {position: {lat: 45.7 + Math.random() / 10, lon: 4.83}},
-  }),
-};
-
-const openForm = ({press}) => press('button', 'common.trashFound');
 
 async function openPhotosStep(phone) {
   await openForm(phone);
   await phone.press('button', 'common.back');
 }
 
-async function openCategoriesStep(phone) {
-  await openForm(phone);
-  const checkboxes = phone.page.getByRole('checkbox');
-  await checkboxes.nth(0).click();
-  await checkboxes.nth(1).click();
-}
-
-async function openLocationStep(phone) {
+async function restartWithDraft(phone) {
   await openCategoriesStep(phone);
-  await phone.fill('report.categories.comment', 'Bottles behind the bus stop');
-  await phone.press('button', 'common.next');
+  await phone.waitUntilIdle();
+  await phone.page.reload();
+  await phone.page.waitForFunction(() => window.phoneControls);
+  await phone.findByText('report.draft.reminderTitle');
+  await phone.waitUntilIdle();
 }
 
-async function sendReport(phone, resultKey) {
-  await openLocationStep(phone);
-  await phone.press('button', 'report.send');
-  await phone.findByText(resultKey);
+async function openEditForm(phone) {
+  await enqueueReport(phone, {isOnline: false});
+  await phone.navigate('Contributions');
+  await phone.press('button', REPORT_COMMENT);
+  await phone.press('button', 'contributions.editReport');
 }
 
 function defineCleanup(name, reportId, {steps, ...fields} = {}) {
@@ -60,14 +59,46 @@ export const scenarios = [
   {name: 'location', account, isMain: true, steps: openLocationStep},
   {
     name: 'sent',
-    ...SENDING,
+    prepare: prepareSender,
     isMain: true,
-    steps: phone => sendReport(phone, 'report.sent.title'),
+    steps: phone => sendReport(phone),
   },
   {
     name: 'camera-denied',
     account,
     device: {permissions: {camera: 'blocked'}},
+    isMain: true,
+    steps: openForm,
+  },
+  {
+    name: 'photo-unreadable',
+    account,
+    async steps(phone) {
+      await openPhotosStep(phone);
+      await phone.press('button', 'report.photos.remove');
+      await phone.chooseFiles(
+        {
+          name: 'damaged.jpg',
+          mimeType: 'image/jpeg',
+          buffer: Buffer.from('damaged'),
+        },
+        'button',
+        'report.photos.gallery',
+      );
+    },
+  },
+  {
+    name: 'add-photo',
+    account,
+    async steps(phone) {
+      await openForm(phone);
+      await phone.press('button', 'report.photos.add');
+    },
+  },
+  {
+    name: 'categories-none',
+    account,
+    prepare: () => replaceCollections({categories: {}}),
     steps: openForm,
   },
   {
@@ -78,14 +109,12 @@ export const scenarios = [
       await phone.press('button', 'common.close');
     },
   },
+  {name: 'draft-reminder', account, steps: restartWithDraft},
   {
     name: 'resumed-draft',
     account,
     async steps(phone) {
-      await openCategoriesStep(phone);
-      await phone.waitUntilIdle();
-      await phone.page.reload();
-      await phone.page.waitForFunction(() => window.phoneControls);
+      await restartWithDraft(phone);
       await phone.press('button', 'common.continue');
     },
   },
@@ -104,6 +133,18 @@ export const scenarios = [
     name: 'location-denied',
     account,
     device: {permissions: {location: 'denied'}},
+    steps: openLocationStep,
+  },
+  {
+    name: 'location-searching',
+    account,
+    device: {gpsState: 'searching'},
+    steps: openLocationStep,
+  },
+  {
+    name: 'location-offline-no-pin',
+    account,
+    device: {isOnline: false, gpsState: 'disabled'},
     steps: openLocationStep,
   },
   {
@@ -130,6 +171,22 @@ export const scenarios = [
     device: {mediaFault: 'refuse'},
     steps: phone => sendReport(phone, 'report.outcomes.failed'),
   },
+  {
+    name: 'sent-daily-limit',
+    prepare: prepareSenderAtDailyLimit,
+    steps: phone => sendReport(phone, 'errors.daily-limit-reached'),
+  },
+  {name: 'edit-photos', account, steps: openEditForm},
+  {
+    name: 'edit-location',
+    account,
+    async steps(phone) {
+      await openEditForm(phone);
+      await phone.press('button', 'common.next');
+      await phone.press('button', 'common.next');
+    },
+  },
+  defineCleanup('cleanup-no-photo', DEMO_REPORT_IDS.nearby),
   defineCleanup('cleanup', DEMO_REPORT_IDS.nearby, {steps: takePhoto}),
   defineCleanup('cleanup-too-far', DEMO_REPORT_IDS.distant),
   defineCleanup('cleanup-safety', DEMO_REPORT_IDS.hazardous),
@@ -138,12 +195,27 @@ export const scenarios = [
   }),
   {
     name: 'cleanup-sent',
-    ...SENDING,
+    prepare: prepareSender,
     async steps(phone) {
-      await sendReport(phone, 'report.sent.title');
+      await sendReport(phone);
       await phone.press('button', 'report.sent.cleaned');
       await phone.press('button', 'report.cleanup.confirm');
       await phone.findByText('report.cleanup.sentTitle');
+    },
+  },
+  {
+    name: 'cleanup-sent-offline',
+    prepare: prepareSender,
+    steps: enqueueOwnCleanup,
+  },
+  {
+    name: 'cleanup-superseded',
+    prepare: prepareSender,
+    async steps(phone, scenario) {
+      await enqueueOwnCleanup(phone);
+      await cleanAsOtherUser(scenario.account);
+      await phone.setDevice({isOnline: true});
+      await phone.findByText('report.outcomes.superseded');
     },
   },
 ];

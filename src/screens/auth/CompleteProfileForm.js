@@ -51,12 +51,14 @@ export function CompleteProfileForm({onSignOut}) {
         />
       }
       footer={
-        <><ConsentError control={control} />
-<SubmitButton
-          action={action}
-          label={t('common.continue')}
-          onPress={handleSubmit(action.run)}
-        /></>
+        <>
+          <ConsentError control={control} />
+          <SubmitButton
+            action={action}
+            label={t('common.continue')}
+            onPress={handleSubmit(action.run)}
+          />
+        </>
       }>
       <ScrollContent>
         <AppText color={colors.textMuted}>

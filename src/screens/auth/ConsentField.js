@@ -19,25 +19,23 @@ export function ConsentField({control}) {
   });
 
   return (
-      <RowGroup>
-        <CheckboxRow
-          title={t('auth.consent')}
-          value={field.value}
-          onChange={field.onChange}
-        />
-        <View style={styles.links}>
-          {DOCUMENT_NAMES.map(documentName => (
-            <TextButton
-              key={documentName}
-              role="link"
-              label={t(`legal.${documentName}.title`)}
-              onPress={() =>
-                navigation.navigate('LegalDocument', {documentName})
-              }
-            />
-          ))}
-        </View>
-      </RowGroup>
+    <RowGroup>
+      <CheckboxRow
+        title={t('auth.consent')}
+        value={field.value}
+        onChange={field.onChange}
+      />
+      <View style={styles.links}>
+        {DOCUMENT_NAMES.map(documentName => (
+          <TextButton
+            key={documentName}
+            role="link"
+            label={t(`legal.${documentName}.title`)}
+            onPress={() => navigation.navigate('LegalDocument', {documentName})}
+          />
+        ))}
+      </View>
+    </RowGroup>
   );
 }
 

@@ -42,12 +42,14 @@ export function SignUpScreen() {
     <Screen
       title={t('auth.createAccount')}
       footer={
-        <><ConsentError control={control} />
-<SubmitButton
-          action={action}
-          label={t('auth.signUp')}
-          onPress={handleSubmit(action.run)}
-        /></>
+        <>
+          <ConsentError control={control} />
+          <SubmitButton
+            action={action}
+            label={t('auth.signUp')}
+            onPress={handleSubmit(action.run)}
+          />
+        </>
       }>
       <ScrollContent>
         <EmailField

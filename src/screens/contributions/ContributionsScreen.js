@@ -58,10 +58,7 @@ export function ContributionsScreen() {
         onDismiss={() => setIsSortSheetVisible(false)}
       />
       {openEntry && (
-        <EntrySheet
-          entry={openEntry}
-          onDismiss={() => setOpenEntryId(null)}
-        />
+        <EntrySheet entry={openEntry} onDismiss={() => setOpenEntryId(null)} />
       )}
     </Screen>
   );

@@ -32,7 +32,13 @@ export function PhotoEditor({fileNames, maxCount, photoPicker, onRemove}) {
   return (
     <>
       <PhotoPickerBanner photoPicker={photoPicker} />
-      {hasPreview && (<PhotoPreview fileName={previewFileName} isPending={photoPicker.isPending} onRemove={onRemove} />)}
+      {hasPreview && (
+        <PhotoPreview
+          fileName={previewFileName}
+          isPending={photoPicker.isPending}
+          onRemove={onRemove}
+        />
+      )}
       {(hasRoom || maxCount > 1) && (
         <View style={hasPreview ? styles.row : styles.column}>
           {fileNames.map((fileName, index) => (

@@ -39,7 +39,14 @@ function addPhoto(draft, fileName) {
  * Steps 1 to 3 of Trash Found. updateDraft takes a function from the current draft to the changed
  * fields. onExit receives the navigation action when the user goes back from the first step.
  */
-export function ReportForm({title, hasResultStep, draft, updateDraft, onExit, ...stepProps}) {
+export function ReportForm({
+  title,
+  hasResultStep,
+  draft,
+  updateDraft,
+  onExit,
+  ...stepProps
+}) {
   const navigation = useNavigation();
   const location = usePosition();
   const photoPicker = usePhotoPicker({

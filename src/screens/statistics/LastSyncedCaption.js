@@ -21,7 +21,11 @@ export function LastSyncedCaption({query, style}) {
     return null;
   }
   return (
-    <AppText variant="caption" color={colors.textMuted} isCentered style={style}>
+    <AppText
+      variant="caption"
+      color={colors.textMuted}
+      isCentered
+      style={style}>
       {t('statistics.lastSynced', {time: formatRelativeTime(query.syncedAt)})}
     </AppText>
   );

@@ -52,7 +52,7 @@ export function ReportDetail({report, query}) {
           <ReportMenu
             report={report}
             isStored={isStored}
- isReporter={isReporter}
+            isReporter={isReporter}
             onReportAbuse={openAbuseSheet}
           />
         </View>

@@ -26,7 +26,11 @@ export function ReportMenu({report, isStored, isReporter, onReportAbuse}) {
     isInsideBoundingBox(report, organisation.territoryBBox);
 
   const actions = [
-    isReporter && {icon: 'pencil-outline', label: t('map.detail.manageReport'), onPress: () => setOpenSheet('ownReport')},
+    isReporter && {
+      icon: 'pencil-outline',
+      label: t('map.detail.manageReport'),
+      onPress: () => setOpenSheet('ownReport'),
+    },
     {
       icon: 'navigation-variant',
       label: t('map.openInMaps'),
@@ -64,7 +68,9 @@ export function ReportMenu({report, isStored, isReporter, onReportAbuse}) {
         actions={actions}
         onDismiss={closeSheet}
       />
-      {openSheet === 'ownReport' && <OwnReportSheet report={report} onDismiss={closeSheet} />}
+      {openSheet === 'ownReport' && (
+        <OwnReportSheet report={report} onDismiss={closeSheet} />
+      )}
       <ReportModerationSheet
         isVisible={openSheet === 'moderation'}
         report={report}
