@@ -10,7 +10,7 @@ import {
   readDocument,
   resetEmulators,
 } from '../../support/emulators';
-import {enqueueReport} from '../../support/reportFlow';
+import {enqueueReport, sendReport} from '../../support/reportFlow';
 import {cleanReport, createReport} from '../../support/reports';
 import {createUser} from '../../support/users';
 
@@ -149,5 +149,55 @@ describe('a queued report', () => {
     await screen.findByText('Report deleted.');
     await expectTitles([]);
     expect(await services.fileSystem.listPhotos()).toEqual([]);
+  });
+});
+
+describe('a queued change of a report that another user cleans first', () => {
+  /** Opens the list offline, with a sent report whose queued cleanup keeps it in the queue. */
+  async function openWithQueuedCleanup() {
+    const app = await openContributions(user);
+    await sendReport();
+    app.setDevice({isOnline: false});
+    await pressButton('I cleaned it');
+    await pressButton('Confirm cleanup');
+    await pressButton('Done');
+    const [report] = await readCollection('reports');
+    await cleanReport(await createUser({displayName: 'Tomás R.'}), report);
+    return app;
+  }
+
+  async function sendRefusedDeletion() {
+    const {setDevice} = await openWithQueuedCleanup();
+    await chooseOption('Delete report');
+    await pressButton('Delete');
+    await screen.findByText('Waiting to be deleted');
+    setDevice({isOnline: true});
+    await screen.findByText(/so it could not be deleted/);
+  }
+
+  test('leaves the report in the list if it was a deletion', async () => {
+    await sendRefusedDeletion();
+
+    expect(await screen.findByText(/Cleaned by Tomás R\./)).toBeOnTheScreen();
+  });
+
+  test('leaves the report open to view if it was a deletion', async () => {
+    await sendRefusedDeletion();
+
+    await pressButton(/Cleaned by Tomás R\./);
+
+    expect(await screen.findByText('Message cleaner')).toBeOnTheScreen();
+  });
+
+  test('restores the stored comment if it was an edit', async () => {
+    const {setDevice} = await openWithQueuedCleanup();
+    await chooseOption('Edit comment');
+    await fillField('Comment', 'Cans by the gate');
+    await pressButton('Save');
+    await expectTitles(['Cans by the gate']);
+
+    setDevice({isOnline: true});
+
+    await expectTitles(['Plastic']);
   });
 });

@@ -21,6 +21,7 @@ const USER_FIELDS = ['report', 'update', 'cleanup', 'isDeleted'];
 export function processItem(itemId, {connection, onConflict}) {
   return async (dispatch, getState) => {
     const getItem = () => selectItemById(getState(), itemId);
+    const refreshReports = () => dispatch(api.util.invalidateTags(['Reports']));
     let hasFailed = false;
 
     function isRunnable() {
@@ -64,8 +65,9 @@ export function processItem(itemId, {connection, onConflict}) {
           sendRequest: request => connection.sendRequest(request, timeoutMs),
         });
         dispatch(updateItem({id: itemId, changes}));
-        if (!isUpload) {
-          dispatch(api.util.invalidateTags(['Reports']));
+        // The last stage's refresh follows the item's completion.
+        if (!isUpload && getNextStage()) {
+          refreshReports();
         }
       } catch (error) {
         hasFailed = true;
@@ -82,6 +84,8 @@ export function processItem(itemId, {connection, onConflict}) {
     const item = getItem();
     if (isRunnable() && getPendingStages(item).length === 0) {
       dispatch(addCompletedItem({...item, completedAt: Date.now()}));
+      // Only a result requested after completedAt replaces the item, whose change may have been refused.
+      refreshReports();
       await dispatch(purgeItems([item]));
     }
     dispatch(deactivateItem(itemId));

@@ -21,6 +21,10 @@ function applyQueueItem(report, item) {
     ...toLocalReport(item),
     reporterId: getAuthorId(item),
   };
+  // A cleaned report is final, so the server refuses whatever the item still holds.
+  if (currentReport.status === 'cleaned') {
+    return currentReport;
+  }
   if (item.isDeleted && !item.isFailed) {
     return {...currentReport, status: 'removed'};
   }
