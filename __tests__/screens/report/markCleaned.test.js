@@ -140,6 +140,25 @@ test('the second cleaner reads that it was just cleaned and earns nothing', asyn
   expect(screen.queryByText(/Cleaner point/)).toBeNull();
 });
 
+test('a cleanup whose photo was refused can be repeated with another', async () => {
+  const report = await createReport(await createUser());
+  const {setDevice, navigate} = await openCleanup(report, {
+    mediaFault: 'refuse',
+  });
+  await pressButton('Camera');
+  await pressButton('Confirm cleanup');
+  await screen.findByText('Could not be sent');
+  await pressButton('Done');
+  setDevice({mediaFault: null});
+  navigate('TrashDetail', {reportId: report.id});
+
+  await pressButton(/^Mark cleaned/);
+  await pressButton('Camera');
+  await pressButton('Confirm cleanup');
+
+  expect(await screen.findByText('+2 Cleaner points')).toBeOnTheScreen();
+});
+
 test('a cleanup confirmed offline is sent on reconnection', async () => {
   const {setDevice} = await openCleanup(await createReport(await createUser()));
   setDevice({isOnline: false});

@@ -27,7 +27,9 @@ export function PhotoEditor({fileNames, maxCount, photoPicker, onRemove}) {
   const hasRoom = fileNames.length < maxCount;
   const hasPreview = fileNames.length > 0 || photoPicker.isPending;
   const rowTileStyle = isLargeText ? styles.wideTile : styles.tile;
-  const sourceTileStyle = hasPreview ? rowTileStyle : styles.columnTile;
+  const sourceTileProps = hasPreview
+    ? {style: rowTileStyle}
+    : {style: styles.columnTile, iconSize: 44};
 
   return (
     <>
@@ -64,7 +66,7 @@ export function PhotoEditor({fileNames, maxCount, photoPicker, onRemove}) {
               label={t('report.photos.camera')}
               isDisabled={photoPicker.isPending}
               onPress={photoPicker.openCamera}
-              style={sourceTileStyle}
+              {...sourceTileProps}
             />
           )}
           {hasRoom && (
@@ -73,7 +75,7 @@ export function PhotoEditor({fileNames, maxCount, photoPicker, onRemove}) {
               label={t('report.photos.gallery')}
               isDisabled={photoPicker.isPending}
               onPress={photoPicker.openGallery}
-              style={sourceTileStyle}
+              {...sourceTileProps}
             />
           )}
         </View>
@@ -84,7 +86,12 @@ export function PhotoEditor({fileNames, maxCount, photoPicker, onRemove}) {
 
 const styles = StyleSheet.create({
   column: {flexGrow: 1, gap: spacing.sm},
-  columnTile: {flexDirection: 'row', minHeight: 64},
+  columnTile: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    minHeight: 64,
+    backgroundColor: colors.surface,
+  },
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   tile: {minHeight: TILE_HEIGHT},
   wideTile: {flexBasis: '100%', flexDirection: 'row'},

@@ -4,14 +4,25 @@ import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
 import {colors, radii, spacing} from '../../theme';
 
-export function PhotoSourceTile({icon, label, isDisabled, onPress, style}) {
+export function PhotoSourceTile({
+  icon,
+  iconSize,
+  label,
+  isDisabled,
+  onPress,
+  style,
+}) {
   return (
     <Touchable
       label={label}
       isDisabled={isDisabled}
       onPress={onPress}
       style={[styles.tile, style]}>
-      <Icon name={icon} color={isDisabled ? colors.outline : colors.primary} />
+      <Icon
+        name={icon}
+        size={iconSize}
+        color={isDisabled ? colors.outline : colors.primary}
+      />
       <AppText variant="label" isCentered style={styles.label}>
         {label}
       </AppText>

@@ -8,7 +8,7 @@ import {useCategories} from '../../../hooks/useCategories';
 import {translateError} from '../../../i18n/translateError';
 import {retryQueueItem, selectCleanupDelivery} from '../../../store/queue';
 
-/** "Mark cleaned", or the state of the user's queued cleanup of `report`. */
+/** "Mark cleaned", or the state of the user's queued cleanup of `report`. A new cleanup replaces a failed one. */
 export function CleanupFooter({report, isReporter}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
@@ -18,18 +18,7 @@ export function CleanupFooter({report, isReporter}) {
     selectCleanupDelivery(state, report.id),
   );
 
-  if (delivery?.status === 'failed') {
-    return (
-      <Banner
-        tone="error"
-        title={t('map.cleanup.failed')}
-        message={translateError(t, delivery.error)}
-        actionLabel={t('common.tryAgain')}
-        onAction={() => dispatch(retryQueueItem(report.id))}
-      />
-    );
-  }
-  if (delivery) {
+  if (delivery && delivery.status !== 'failed') {
     return (
       <Banner
         icon="cloud-upload-outline"
@@ -44,14 +33,25 @@ export function CleanupFooter({report, isReporter}) {
     report.isHazardous ??
     hasHazardousCategory(getCategories(report.categoryIds));
   return (
-    <Button
-      icon="broom"
-      label={t('map.cleanup.markCleaned', {
-        count: getCleanerPoints({isHazardous, isReporter}),
-      })}
-      onPress={() =>
-        navigation.navigate('MarkCleaned', {report: {...report, isHazardous}})
-      }
-    />
+    <>
+      {delivery && (
+        <Banner
+          tone="error"
+          title={t('map.cleanup.failed')}
+          message={translateError(t, delivery.error)}
+          actionLabel={t('common.tryAgain')}
+          onAction={() => dispatch(retryQueueItem(report.id))}
+        />
+      )}
+      <Button
+        icon="broom"
+        label={t('map.cleanup.markCleaned', {
+          count: getCleanerPoints({isHazardous, isReporter}),
+        })}
+        onPress={() =>
+          navigation.navigate('MarkCleaned', {report: {...report, isHazardous}})
+        }
+      />
+    </>
   );
 }
