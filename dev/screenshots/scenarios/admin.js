@@ -5,6 +5,7 @@ import {
   DEMO_COMPETITION_IDS,
   DEMO_REPORT_IDS,
 } from '../../seed/demoAccounts';
+import {defineQueryStates} from '../defineQueryStates';
 import {replaceCollections} from '../replaceCollections';
 
 const {admin, applicant, authority} = DEMO_ACCOUNTS;
@@ -38,18 +39,19 @@ const pressButton =
 const homeScenarios = [
   {name: 'home', isMain: true},
   {name: 'home-no-flags', prepare: clearTemporarily('abuseFlags')},
-  {name: 'home-loading', device: {serverState: 'stalled'}},
-  {name: 'home-offline', device: {isOnline: false}},
+  ...defineQueryStates({name: 'home'}),
 ].map(scenario => ({route: 'Admin', ...scenario}));
 
 const auditScenarios = [
-  {name: 'audit-log'},
+  {name: 'audit-log', isMain: true},
+  ...defineQueryStates({name: 'audit-log'}),
   {name: 'audit-log-empty', prepare: clearTemporarily('auditLog')},
   {name: 'not-admin', account: DEMO_ACCOUNTS.citizen},
 ].map(scenario => ({route: 'AuditLog', ...scenario}));
 
 const organisationScenarios = [
   {name: 'verifications', route: 'AdminOrganisations'},
+  ...defineQueryStates({name: 'verifications', route: 'AdminOrganisations'}),
   {
     name: 'verifications-verified',
     route: 'AdminOrganisations',
@@ -61,6 +63,8 @@ const organisationScenarios = [
     prepare: clearTemporarily('organisations'),
   },
   {name: 'application', isMain: true},
+  {name: 'application-loading', device: {serverState: 'stalled'}},
+  {name: 'application-offline', device: {isOnline: false}},
   {
     name: 'application-verify',
     steps: pressButton('admin.organisations.verify'),
@@ -98,6 +102,7 @@ const organisationScenarios = [
 
 const moderationScenarios = [
   {name: 'moderation', isMain: true},
+  ...defineQueryStates({name: 'moderation'}),
   {name: 'moderation-end', steps: ({scroll}) => scroll(2000)},
   {
     name: 'moderation-action',
@@ -137,7 +142,7 @@ const reportScenarios = [
 }));
 
 const userSearchScenarios = [
-  {name: 'users'},
+  {name: 'users', isMain: true},
   {
     name: 'users-no-match',
     async steps({fill, findByText}) {
@@ -145,12 +150,13 @@ const userSearchScenarios = [
       await findByText('admin.users.emptyTitle');
     },
   },
-  {name: 'users-slow', device: {serverState: 'stalled'}, isSlow: true},
-  {name: 'users-error', device: {serverState: 'failing'}},
+  ...defineQueryStates({name: 'users'}),
 ].map(scenario => ({route: 'AdminUsers', ...scenario}));
 
 const userScenarios = [
   {name: 'user'},
+  ...defineQueryStates({name: 'user'}),
+  {name: 'user-missing', params: {userId: 'deleted-user'}},
   {name: 'user-suspend', steps: pressButton('admin.users.suspend')},
   {
     name: 'user-make-admin',
@@ -209,12 +215,19 @@ const activeCompetition = {
 
 const competitionScenarios = [
   {name: 'competitions', route: 'AdminCompetitions'},
+  ...defineQueryStates({name: 'competitions', route: 'AdminCompetitions'}),
   {
     name: 'competitions-empty',
     route: 'AdminCompetitions',
     prepare: clearTemporarily('competitions'),
   },
   {name: 'competition', ...activeCompetition},
+  ...defineQueryStates({name: 'competition', ...activeCompetition}),
+  {
+    name: 'competition-missing',
+    route: 'AdminCompetition',
+    params: {competitionId: 'deleted'},
+  },
   {
     name: 'competition-winners',
     route: 'AdminCompetition',

@@ -3,11 +3,13 @@ import {createBlock, createMessage} from '../../../__tests__/support/chat';
 import {createUser} from '../../../__tests__/support/users';
 import {firestore} from '../../../functions/src/core/firebase';
 import {sendNotification} from '../../../functions/src/notifications/sendNotification';
+import {PREVIEW_SETTINGS_KEY} from '../../preview/previewSettings';
 import {
   COMMUNITY_ACCOUNTS,
   DEMO_ACCOUNTS,
   DEMO_REPORT_IDS,
 } from '../../seed/demoAccounts';
+import {denyAccess} from '../denyAccess';
 
 const {citizen, neighbour, newcomer, authority} = DEMO_ACCOUNTS;
 
@@ -31,6 +33,19 @@ async function preserveUnreadCount() {
   return {cleanUp: () => snapshot.ref.set(snapshot.data())};
 }
 
+/** The list's listener starts with the session, so only a restart shows it without data. */
+async function restartWithStalledServer({page, setDevice, navigate}) {
+  await page.evaluate(key => {
+    const settings = JSON.parse(window.localStorage.getItem(key));
+    settings.device.serverState = 'stalled';
+    window.localStorage.setItem(key, JSON.stringify(settings));
+  }, PREVIEW_SETTINGS_KEY);
+  await page.reload();
+  await page.waitForFunction(() => window.phoneControls?.isMenuMounted());
+  await setDevice({serverState: 'stalled'});
+  await navigate('ChatList');
+}
+
 async function sendText({fill, press}) {
   await fill('chat.composer.label', 'Are you on your way?');
   await press('button', 'chat.composer.send');
@@ -39,6 +54,9 @@ async function sendText({fill, press}) {
 export const scenarios = [
   {name: 'list', ...list, isMain: true},
   {name: 'list-empty', ...list, account: newcomer},
+  {name: 'list-loading', ...list, steps: restartWithStalledServer},
+  {name: 'list-slow', ...list, steps: restartWithStalledServer, isSlow: true},
+  {name: 'list-error', ...list, prepare: () => denyAccess('conversations')},
   {name: 'list-offline', ...list, device: {isOnline: false}},
   {
     name: 'conversation',
@@ -66,6 +84,11 @@ export const scenarios = [
     ...readThread,
     device: {serverState: 'stalled'},
     isSlow: true,
+  },
+  {
+    name: 'conversation-error',
+    ...readThread,
+    prepare: () => denyAccess('messages'),
   },
   {
     name: 'conversation-offline',
@@ -116,6 +139,17 @@ export const scenarios = [
     },
   },
   {name: 'conversation-blocked', ...defineThread(COMMUNITY_ACCOUNTS.rafael)},
+  {
+    name: 'conversation-suspended',
+    route: 'Conversation',
+    async prepare() {
+      const account = await createUser();
+      const member = await createUser({displayName: 'Jules T.'});
+      await createMessage(member, account, {isRead: true});
+      await firestore.doc(`users/${account.id}`).update({isSuspended: true});
+      return {account, params: {userId: member.id}};
+    },
+  },
   {name: 'conversation-deleted', ...defineThread({id: 'deleted-user'})},
   {name: 'conversation-invalid-link', ...defineThread({id: 'not/an/id'})},
   {

@@ -1,8 +1,9 @@
 import {createUser} from '../../../__tests__/support/users';
 import {firestore} from '../../../functions/src/core/firebase';
 import {DEMO_ACCOUNTS} from '../../seed/demoAccounts';
+import {defineQueryStates} from '../defineQueryStates';
 
-const {citizen, newcomer, authority} = DEMO_ACCOUNTS;
+const {citizen, newcomer, authority, admin} = DEMO_ACCOUNTS;
 
 const settings = {account: citizen, route: 'Settings'};
 const blockedUsers = {account: citizen, route: 'BlockedUsers'};
@@ -40,18 +41,7 @@ export const scenarios = [
   {name: 'display-name', account: citizen, route: 'DisplayName'},
   {name: 'blocked-users', ...blockedUsers},
   {name: 'blocked-users-empty', ...blockedUsers, account: newcomer},
-  {
-    name: 'blocked-users-slow',
-    ...blockedUsers,
-    device: {serverState: 'stalled'},
-    isSlow: true,
-  },
-  {
-    name: 'blocked-users-error',
-    ...blockedUsers,
-    device: {serverState: 'failing'},
-  },
-  {name: 'blocked-users-offline', ...blockedUsers, device: {isOnline: false}},
+  ...defineQueryStates({name: 'blocked-users', ...blockedUsers}),
   {
     name: 'change-password-refused',
     account: citizen,
@@ -77,6 +67,16 @@ export const scenarios = [
     steps: startExport,
   },
   {name: 'delete-account', ...deleteAccount, isMain: true},
+  {
+    name: 'delete-account-last-admin',
+    ...deleteAccount,
+    account: admin,
+    async steps({fill, press}) {
+      await fill('settings.password.current', admin.password);
+      await press('button', 'settings.deletion.submit');
+      await press('button', 'settings.deletion.confirm');
+    },
+  },
   {
     name: 'delete-account-confirm',
     ...deleteAccount,
