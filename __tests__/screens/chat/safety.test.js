@@ -2,7 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {firestore} from '../../../functions/src/core/firebase';
 import {createBlock, createMessage, readThread} from '../../support/chat';
 import {confirmDialog} from '../../support/confirmDialog';
-import {pressButton, pressControl} from '../../support/controls';
+import {openMenuItem, pressButton, pressControl} from '../../support/controls';
 import {findDeliveredMessage, sendText} from '../../support/conversation';
 import {createChatUsers} from '../../support/createChatUsers';
 import {readCollection} from '../../support/emulators';
@@ -86,6 +86,17 @@ describe('a blocked sender', () => {
       conversation: undefined,
       messages: [],
     });
+  });
+
+  test('finds the undelivered first message in the chat list', async () => {
+    await pressButton('Back');
+    await openMenuItem('Chat');
+
+    expect(
+      await screen.findByRole('button', {
+        name: /^Tomás R\. · Message not delivered/,
+      }),
+    ).toBeOnTheScreen();
   });
 
   test('can retry once unblocked', async () => {
