@@ -67,7 +67,9 @@ describe('sign out', () => {
 
     await signOut();
 
-    expect(services.notifications.getDisplayed()).toEqual([]);
+    await waitFor(() =>
+      expect(services.notifications.getDisplayed()).toEqual([]),
+    );
   });
 });
 
@@ -115,6 +117,20 @@ describe('delete account', () => {
 
     await screen.findByText('That password is not right.');
     expect(await auth.getUser(user.id)).toMatchObject({email: user.email});
+  });
+
+  test('deletes an admin who is not the last', async () => {
+    const [user] = await Promise.all([createAdmin(), createAdmin()]);
+    await renderApp({user, route: 'DeleteAccount'});
+
+    await submitAccountDeletion(user.password);
+
+    expect(
+      await screen.findByText('Your account has been deleted.'),
+    ).toBeOnTheScreen();
+    await waitFor(async () =>
+      expect(await readDocument(`users/${user.id}`)).toBeUndefined(),
+    );
   });
 
   test('tells the last admin to appoint another first', async () => {
