@@ -8,6 +8,7 @@ import {
 import {callFunction} from '../services/firebase/callFunction';
 import {fetchCompetitionsPage} from '../services/firebase/competitions';
 import {api, CURSOR_PAGING} from './api';
+import {createServiceQuery} from './serviceQueries';
 
 // Longer than the media store's own timeout.
 const UPLOAD_TIMEOUT_MS = 100_000;
@@ -50,10 +51,7 @@ const adminApi = api
   .injectEndpoints({
     endpoints: build => ({
       getAdminOverview: build.query({
-        query:
-          () =>
-          ({firebase}) =>
-            fetchAdminOverview(firebase),
+        query: createServiceQuery(fetchAdminOverview),
         providesTags: ['AuditLog'],
       }),
       getAuditLog: definePagedQuery(build, 'AuditLog', (firebase, cursor) =>
@@ -119,10 +117,7 @@ const adminApi = api
         fetchCompetitionsPage,
       ),
       getCompetitionDetails: build.query({
-        query:
-          competitionId =>
-          ({firebase}) =>
-            fetchCompetitionDetails(firebase, competitionId),
+        query: createServiceQuery(fetchCompetitionDetails),
         providesTags: ['Competitions'],
       }),
       saveCompetition: defineMutation(build, 'saveCompetition', 'Competitions'),

@@ -8,16 +8,14 @@ import {clearUnreadCount} from '../services/firebase/conversations';
 import {fetchMessagesBefore} from '../services/firebase/messages';
 import {deleteNotification} from '../services/firebase/notifications';
 import {api, CURSOR_PAGING} from './api';
+import {createServiceQuery} from './serviceQueries';
 
 const chatApi = api
   .enhanceEndpoints({addTagTypes: ['Blocks']})
   .injectEndpoints({
     endpoints: build => ({
       getMessagesBefore: build.query({
-        query:
-          message =>
-          ({firebase}) =>
-            fetchMessagesBefore(firebase, message),
+        query: createServiceQuery(fetchMessagesBefore),
       }),
       clearUnreadCount: build.mutation({
         query:

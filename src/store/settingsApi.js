@@ -4,27 +4,19 @@ import {
   prepareAccountDeletion,
 } from '../services/firebase/accountManagement';
 import {api} from './api';
+import {createServiceQuery} from './serviceQueries';
 
 export const settingsApi = api.injectEndpoints({
   endpoints: build => ({
     changePassword: build.mutation({
-      query:
-        passwords =>
-        ({firebase}) =>
-          changePassword(firebase, passwords),
+      query: createServiceQuery(changePassword),
     }),
     prepareAccountDeletion: build.mutation({
-      query:
-        input =>
-        ({firebase}) =>
-          prepareAccountDeletion(firebase, input),
+      query: createServiceQuery(prepareAccountDeletion),
     }),
     // As a mutation, it keeps only the latest page in memory.
     fetchExportPage: build.mutation({
-      query:
-        cursor =>
-        ({firebase}) =>
-          fetchExportPage(firebase, cursor),
+      query: createServiceQuery(fetchExportPage),
     }),
   }),
 });
