@@ -1,31 +1,33 @@
 import {normalizeText, splitWords} from '../parsing/columnNames.js';
 
+const PACKAGING_TERMS = [
+  'packaging',
+  'emballage',
+  'envases',
+  'verpackung',
+  'imballaggi',
+  'embalage',
+];
+
 // Terms that waste departments use besides a category's own labels, by category key.
 const SYNONYMS = {
-  plastic: [
-    'packaging',
-    'emballage',
-    'envases',
-    'verpackung',
-    'imballaggi',
-    'embalage',
-    'kunststoff',
-  ],
+  plastic: [...PACKAGING_TERMS, 'kunststoff'],
   glass: ['bottle bank', 'altglas'],
-  metal: [
-    'packaging',
-    'emballage',
-    'envases',
-    'verpackung',
-    'imballaggi',
-    'embalage',
-    'cans',
-    'alumin',
-  ],
+  metal: [...PACKAGING_TERMS, 'cans', 'alumin'],
   paper: ['cardboard', 'carton', 'karton', 'altpapier'],
-  organic: ['food', 'compost', 'kompost', 'bio'],
+  organic: [
+    'food',
+    'compost',
+    'kompost',
+    'bioabf',
+    'biodechet',
+    'biomull',
+    'biotonne',
+    'biowaste',
+    'bio waste',
+  ],
   electronic: ['electric', 'elektro', 'batter', 'weee'],
-  hazardous: ['sonderabfall'],
+  hazardous: ['biohazard', 'sonderabf'],
 };
 
 function containsTerm(words, term) {

@@ -16,9 +16,7 @@ export function checkTableSize({rowCount, columnCount}) {
     throw createRefusal(
       'import-too-many-rows',
       `rowCount exceeds ${MAX_IMPORT_ROW_COUNT}`,
-      {
-        limit: MAX_IMPORT_ROW_COUNT,
-      },
+      {limit: MAX_IMPORT_ROW_COUNT},
     );
   }
   if (columnCount > MAX_IMPORT_COLUMN_COUNT) {
