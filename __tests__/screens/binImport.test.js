@@ -1,10 +1,13 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {BIN_IMPORT_BATCH_SIZE, MAX_IMPORT_FILE_BYTES} from '@tidypin/domain';
 import {EDINBURGH_BBOX, generateBinCsv} from '../support/binFiles';
 import {importBinFile} from '../support/binImports';
 import {pressButton, pressControl} from '../support/controls';
 import {readCollection, resetEmulators} from '../support/emulators';
-import {createOrganisationMember} from '../support/organisations';
+import {
+  createOrganisationMember,
+  inviteColleague,
+} from '../support/organisations';
 import {renderApp} from '../support/renderApp';
 
 const RECYCLING_CSV = `Recycling points 2026
@@ -62,6 +65,14 @@ test('lists each rejected row with its cause', async () => {
   ).toBeOnTheScreen();
   expect(
     await screen.findByText('Row 5 · Outside your territory'),
+  ).toBeOnTheScreen();
+});
+
+test('keeps a pair of coordinates in its own direction', async () => {
+  await chooseFile('name;position\nAbbey Lane;55.95, -3.16');
+
+  expect(
+    await screen.findByText('For example: \u206855.95, -3.16\u2069'),
   ).toBeOnTheScreen();
 });
 
@@ -147,4 +158,32 @@ test('undoes a past import', async () => {
 
   expect(await screen.findByText('Undone')).toBeOnTheScreen();
   expect(await readCollection('bins')).toEqual([]);
+});
+
+test('shows an undo that the user stopped as partial', async () => {
+  await importBinFile(member, generateBinCsv(BIN_IMPORT_BATCH_SIZE + 1));
+  const {setDevice} = await renderApp({user: member, route: 'BinImport'});
+  await pressButton('Undo');
+  setDevice({serverState: 'stalled'});
+  await pressButton('Delete these bins');
+
+  await pressButton('Close');
+  await waitFor(() =>
+    expect(screen.queryByText('Undo this import?')).toBeNull(),
+  );
+  setDevice({serverState: 'available'});
+
+  expect(await screen.findByText('Partly undone')).toBeOnTheScreen();
+});
+
+test('tells a member that they have been removed', async () => {
+  const colleague = await inviteColleague(member);
+  await renderApp({user: colleague, route: 'BinImport'});
+  await screen.findByText('Add all your bins at once');
+
+  await member.call('removeMember', {userId: colleague.id});
+
+  expect(
+    await screen.findByText('You are not a member of an organisation.'),
+  ).toBeOnTheScreen();
 });

@@ -1,25 +1,26 @@
 import {
-  fetchBinImports,
+  fetchBinImportPage,
   importBins,
   inspectBinFile,
   previewBinImport,
   undoBinImport,
 } from '../services/firebase/binImports';
 import {api, CURSOR_PAGING} from './api';
+import {createServicePageQuery, createServiceQuery} from './serviceQueries';
 
-const CHANGED_TAGS = ['Bins', 'BinImports'];
+// The user can stop after any batch, so each one refreshes the list of imports.
+function getChangedTags(isLastBatch) {
+  return isLastBatch ? ['Bins', 'BinImports'] : ['BinImports'];
+}
 
 // The file endpoints take a uri, so that the file's content never enters the store.
 const binImportsApi = api
-  .enhanceEndpoints({addTagTypes: CHANGED_TAGS})
+  .enhanceEndpoints({addTagTypes: ['Bins', 'BinImports']})
   .injectEndpoints({
     endpoints: build => ({
       getBinImports: build.infiniteQuery({
         infiniteQueryOptions: CURSOR_PAGING,
-        query:
-          ({queryArg: orgId, pageParam}) =>
-          ({firebase}) =>
-            fetchBinImports(firebase, orgId, pageParam),
+        query: createServicePageQuery(fetchBinImportPage),
         providesTags: ['BinImports'],
       }),
       inspectBinFile: build.mutation({
@@ -40,20 +41,13 @@ const binImportsApi = api
         keepUnusedDataFor: 0,
       }),
       importBins: build.mutation({
-        query:
-          batch =>
-          ({firebase}) =>
-            importBins(firebase, batch),
+        query: createServiceQuery(importBins),
         invalidatesTags: (_result, _error, {isLastBatch}) =>
-          isLastBatch ? CHANGED_TAGS : [],
+          getChangedTags(isLastBatch),
       }),
       undoBinImport: build.mutation({
-        query:
-          importId =>
-          ({firebase}) =>
-            undoBinImport(firebase, importId),
-        invalidatesTags: (result, error) =>
-          error || result.isDone ? CHANGED_TAGS : [],
+        query: createServiceQuery(undoBinImport),
+        invalidatesTags: result => getChangedTags(result?.isDone),
       }),
     }),
   });

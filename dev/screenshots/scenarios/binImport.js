@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {DAY_MS} from '@tidypin/domain';
+import {importBinFile} from '../../../__tests__/support/binImports';
 import {createOrganisationMember} from '../../../__tests__/support/organisations';
 import {getImportReference} from '../../../functions/src/binImports/references';
 
@@ -86,7 +87,22 @@ export const scenarios = [
   {name: 'columns', steps: phone => chooseFile(phone, BIN_CSV)},
   {
     name: 'columns-combined',
+    isMain: true,
     steps: phone => chooseFile(phone, 'Nom;Position\nCanal;48.87, 2.36'),
+  },
+  {
+    name: 'columns-note',
+    async steps(phone) {
+      await chooseFile(phone, BIN_CSV);
+      await phone.press('button', /^Note/);
+    },
+  },
+  {
+    name: 'categories-same',
+    async steps(phone) {
+      await openCategories(phone);
+      await phone.press('radio', 'binImport.categories.sameForAll');
+    },
   },
   {name: 'categories', steps: openCategories},
   {
@@ -97,6 +113,30 @@ export const scenarios = [
     },
   },
   {name: 'preview', steps: openPreview, isMain: true},
+  {
+    name: 'preview-existing',
+    async prepare() {
+      const {account} = await prepareMember();
+      await importBinFile(account, BIN_CSV);
+      return {account};
+    },
+    steps: openPreview,
+  },
+  {
+    name: 'preview-error',
+    async steps(phone) {
+      await openCategories(phone);
+      await phone.setDevice({serverState: 'failing'});
+      await phone.press('button', 'common.next');
+    },
+  },
+  {
+    name: 'stop',
+    async steps(phone) {
+      await startImport(phone, {serverState: 'stalled'});
+      await phone.press('button', 'common.back');
+    },
+  },
   {
     name: 'importing',
     steps: phone => startImport(phone, {serverState: 'stalled'}),

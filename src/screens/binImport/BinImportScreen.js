@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {
   MAX_IMPORT_FILE_BYTES,
   MAX_IMPORT_FILE_MEGABYTES,
@@ -5,7 +6,6 @@ import {
 } from '@tidypin/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import {AppText} from '../../components/AppText';
 import {QueryList} from '../../components/QueryList';
 import {Screen} from '../../components/Screen';
@@ -17,9 +17,9 @@ import {
   useGetBinImportsInfiniteQuery,
   useInspectBinFileMutation,
 } from '../../store/binImportsApi';
-import {selectProfile} from '../../store/sessionSlice';
 import {colors} from '../../theme';
 import {AppError} from '../../utils/errors';
+import {OrganisationLoader} from '../organisation/OrganisationLoader';
 import {PastImportCard} from './PastImportCard';
 import {UndoImportSheet} from './UndoImportSheet';
 
@@ -28,18 +28,18 @@ function checkFileSize({sizeBytes}) {
     throw new AppError(
       'import-file-too-large',
       `sizeBytes (${sizeBytes}) exceeds ${MAX_IMPORT_FILE_BYTES}`,
-      {
-        limit: MAX_IMPORT_FILE_MEGABYTES,
-      },
+      {limit: MAX_IMPORT_FILE_MEGABYTES},
     );
   }
 }
 
-export function BinImportScreen({navigation}) {
+function BinImports({orgId}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {documentPicker} = useServices();
-  const orgId = useSelector(state => selectProfile(state)?.orgId);
-  const importsQuery = usePagedQueryState(useGetBinImportsInfiniteQuery(orgId));
+  const importsQuery = usePagedQueryState(
+    useGetBinImportsInfiniteQuery({orgId}),
+  );
   const [inspectBinFile] = useInspectBinFileMutation();
   const [importToUndo, setImportToUndo] = useState(null);
 
@@ -99,5 +99,15 @@ export function BinImportScreen({navigation}) {
         />
       )}
     </Screen>
+  );
+}
+
+export function BinImportScreen() {
+  const {t} = useTranslation();
+
+  return (
+    <OrganisationLoader title={t('binImport.title')}>
+      {organisation => <BinImports orgId={organisation.id} />}
+    </OrganisationLoader>
   );
 }

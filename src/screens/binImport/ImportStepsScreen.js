@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StepHeader} from '../../components/StepHeader';
+import {isolateDirection} from '../../utils/isolateDirection';
 import {ColumnsStep} from './ColumnsStep';
 import {ImportCategoriesStep} from './ImportCategoriesStep';
 import {ImportProgress} from './ImportProgress';
@@ -50,12 +51,14 @@ export function ImportStepsScreen({route}) {
     ...column,
     name:
       column.name || t('binImport.columns.unnamed', {number: column.index + 1}),
+    // Right-to-left text would reverse a pair of coordinates and move a minus sign.
+    example: isolateDirection(column.example),
   }));
   return (
     <Step
       header={
         <StepHeader
-          title={t('binImport.title')}
+          title={t('organisation.bins.import')}
           stepIndex={stepIndex}
           stepCount={STEPS.length}
         />

@@ -31,7 +31,7 @@ export function PastImportCard({binImport, onUndo}) {
         </AppText>
         <AppText variant="caption" color={colors.textMuted}>
           {joinDetails(
-            t('binImport.binCount', {count: importedCount}),
+            t('map.counts.bins', {count: importedCount}),
             formatDateTime(createdAt),
           )}
         </AppText>

@@ -37,7 +37,7 @@ export function PreviewMap({bins, kind, territoryBBox}) {
               key={cluster.key}
               position={cluster.position}
               count={cluster.count}
-              label={t('binImport.binCount', {count: cluster.count})}
+              label={t('map.counts.bins', {count: cluster.count})}
               onPress={() => viewport.zoomToCluster(cluster)}
             />
           )}

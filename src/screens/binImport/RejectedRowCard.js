@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {colors, radii, spacing} from '../../theme';
+import {isolateDirection} from '../../utils/isolateDirection';
 import {joinDetails} from '../../utils/joinDetails';
 
 export function RejectedRowCard({row: {rowNumber, cause, value, note}}) {
@@ -16,7 +17,10 @@ export function RejectedRowCard({row: {rowNumber, cause, value, note}}) {
         t('binImport.preview.row', {rowNumber}),
         t(`binImport.causes.${cause}`),
       )}
-      description={[note, value].filter(Boolean).join('\n')}
+      description={[note, value]
+        .filter(Boolean)
+        .map(isolateDirection)
+        .join('\n')}
       style={styles.card}
     />
   );

@@ -37,7 +37,7 @@ export function UndoImportSheet({binImport, onDismiss}) {
         />
       }>
       <AppText variant="label">
-        {joinDetails(fileName, t('binImport.binCount', {count: importedCount}))}
+        {joinDetails(fileName, t('map.counts.bins', {count: importedCount}))}
       </AppText>
       <AppText color={colors.textMuted}>{t('binImport.undo.message')}</AppText>
       {undoAction.isPending && (

@@ -2,13 +2,10 @@ import {collection} from 'firebase/firestore';
 import {callFunction} from './callFunction';
 import {fetchPage} from './pages';
 
-export function fetchBinImports({firestore}, orgId, cursor) {
+export function fetchBinImportPage({firestore}, {orgId, cursor}) {
   return fetchPage(
     collection(firestore, 'organisations', orgId, 'binImports'),
-    {
-      ordering: [['createdAt', 'desc']],
-      cursor,
-    },
+    {ordering: [['createdAt', 'desc']], cursor},
   );
 }
 
