@@ -13,6 +13,7 @@ import {openOrganisationTab} from '../../support/openOrganisationTab';
 import {createBin, createOrganisationMember} from '../../support/organisations';
 import {renderApp} from '../../support/renderApp';
 import {offsetPosition} from '../../support/reports';
+import {waitUntilStored} from '../../support/waitUntilStored';
 
 let member;
 
@@ -117,6 +118,36 @@ test('deletes one of two bins that share a position on the map', async () => {
   expect(await readCollection('bins')).toMatchObject([
     {categoryIds: ['glass']},
   ]);
+});
+
+test('keeps the count of bins offline after a restart', async () => {
+  await createBin(member);
+  const {services, setDevice, restartApp, navigate} = await openOrganisationTab(
+    member,
+    'Bins',
+  );
+  await waitUntilStored(services, 'organisationBins/');
+  await waitUntilStored(services, 'organisationBinCount/');
+
+  setDevice({isOnline: false});
+  await restartApp();
+  navigate('Organisation');
+  await pressControl('tab', 'Bins');
+
+  expect(await screen.findByText('1 bin')).toBeOnTheScreen();
+});
+
+test("moves the map from the whole territory to the user's street", async () => {
+  await openOrganisationTab(member, 'Bins');
+  await pressControl('radio', 'Map');
+
+  await pressButton('Back to my position');
+
+  expect(screen.getByTestId('map').props.visibleRegion).toMatchObject({
+    latitude: DEMO_POSITION.lat,
+    longitude: DEMO_POSITION.lon,
+    latitudeDelta: expect.closeTo(0.0027, 4),
+  });
 });
 
 test('accepts a repeated save and a repeated deletion', async () => {

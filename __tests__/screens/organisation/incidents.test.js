@@ -39,6 +39,26 @@ test('raises an incident from a report in the work list', async () => {
   ]);
 });
 
+test('warns before a second incident on the same report', async () => {
+  const report = await createReport(member);
+  await createIncident(member, {reportId: report.id});
+  await openOrganisationTab(member, 'Reports');
+
+  await pressButton('Raise an incident');
+
+  expect(
+    await screen.findByText('This report already has an open incident.'),
+  ).toBeOnTheScreen();
+});
+
+test("shows an incident's note in the list", async () => {
+  await createIncident(member, {note: 'Behind the school'});
+
+  await openOrganisationTab(member, 'Incidents');
+
+  expect(await screen.findByText(/Behind the school$/)).toBeOnTheScreen();
+});
+
 test('shows an edit in the list', async () => {
   await createIncident(member);
   await openOrganisationTab(member, 'Incidents');

@@ -28,3 +28,13 @@ test('finds the nearest bin of a report that only the work list has loaded', asy
     await screen.findByText('Glass, 300 m from this spot'),
   ).toBeOnTheScreen();
 });
+
+test('updates the distances as the user moves', async () => {
+  const report = await createReport(member);
+  const {setDevice} = await openOrganisationTab(member, 'Reports');
+  await screen.findByText(/ 0 m away$/);
+
+  setDevice({position: offsetPosition(report, 300)});
+
+  expect(await screen.findByText(/ 300 m away$/)).toBeOnTheScreen();
+});

@@ -116,6 +116,13 @@ const listScenarios = [
     ...MEMBER,
     steps: ({setDevice}) => setDevice({isOnline: false}),
   },
+  {
+    name: 'reports-slow',
+    ...MEMBER,
+    device: {serverState: 'stalled'},
+    isSlow: true,
+  },
+  {name: 'reports-error', ...MEMBER, device: {serverState: 'failing'}},
   {name: 'bins', ...MEMBER, isMain: true, steps: pressEach(BINS_TAB)},
   {
     name: 'bins-filtered',
@@ -128,6 +135,20 @@ const listScenarios = [
   },
   {name: 'bins-empty', ...defineOrganisation(), steps: pressEach(BINS_TAB)},
   {name: 'bins-map', ...MEMBER, steps: pressEach(BINS_TAB, MAP_SEGMENT)},
+  {
+    name: 'bins-map-street',
+    ...MEMBER,
+    steps: pressEach(BINS_TAB, MAP_SEGMENT, ['button', 'map.recenter']),
+  },
+  {
+    name: 'bins-map-offline',
+    ...MEMBER,
+    async steps({press, setDevice}) {
+      await press(...BINS_TAB);
+      await setDevice({isOnline: false});
+      await press(...MAP_SEGMENT);
+    },
+  },
   {
     name: 'bins-cluster',
     ...defineOrganisation({}, async member => {
@@ -158,6 +179,13 @@ const listScenarios = [
     route: 'OrganisationMembers',
   },
   {
+    name: 'members-remove',
+    ...defineOrganisation({}, member => inviteColleague(member, 'Elise T.')),
+    route: 'OrganisationMembers',
+    steps: pressEach(['button', /^Remove/]),
+  },
+  {name: 'members-non-member', ...CITIZEN, route: 'OrganisationMembers'},
+  {
     name: 'members-leave',
     ...MEMBER,
     route: 'OrganisationMembers',
@@ -180,6 +208,47 @@ const formScenarios = [
     route: 'BinForm',
     params: {binId: DEMO_BIN_IDS.collectionPoint},
     steps: pressEach(['switch', /^In service/]),
+  },
+  {
+    name: 'bin-delete',
+    ...MEMBER,
+    route: 'BinForm',
+    params: {binId: DEMO_BIN_IDS.collectionPoint},
+    steps: pressEach(['button', 'organisation.bins.delete']),
+  },
+  {
+    name: 'bin-missing',
+    ...MEMBER,
+    route: 'BinForm',
+    params: {binId: 'deleted'},
+  },
+  {
+    name: 'bin-offline',
+    ...MEMBER,
+    route: 'BinForm',
+    async steps({press, setDevice}) {
+      await press('checkbox', 'Glass');
+      await setDevice({isOnline: false});
+      await press('button', 'common.save');
+    },
+  },
+  {
+    name: 'bin-revoked',
+    ...defineOrganisation({status: 'revoked'}),
+    route: 'BinForm',
+  },
+  {
+    name: 'incident-duplicate',
+    ...MEMBER,
+    route: 'IncidentForm',
+    params: {reportId: DEMO_REPORT_IDS.hazardous},
+  },
+  {
+    name: 'incident-close',
+    ...MEMBER,
+    route: 'IncidentForm',
+    params: {incidentId: DEMO_INCIDENT_IDS.toxic},
+    steps: pressEach(['button', 'organisation.incidents.close']),
   },
   {
     name: 'incident-new',

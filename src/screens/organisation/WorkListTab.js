@@ -19,9 +19,7 @@ export function WorkListTab({organisation: {id: orgId, territoryBBox}}) {
   const getDistanceCaption = useDistanceCaption();
   const query = usePagedQueryState(
     useGetWorkListInfiniteQuery({territoryBBox}),
-    {
-      cacheKey: `workList/${orgId}`,
-    },
+    {cacheKey: `workList/${orgId}`},
   );
 
   function renderReport({item: report, index}) {

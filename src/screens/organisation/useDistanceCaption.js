@@ -1,14 +1,13 @@
 import {getDistanceMeters} from '@tidypin/domain';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import {useFormatters} from '../../hooks/useFormatters';
-import {selectLastPosition} from '../../store/deviceSlice';
+import {usePosition} from '../../hooks/usePosition';
 
 /** Returns `getDistanceCaption(position)`: "140 m away", or null while the user's position is unknown. */
 export function useDistanceCaption() {
   const {t} = useTranslation();
   const {formatDistance} = useFormatters();
-  const userPosition = useSelector(selectLastPosition);
+  const {position: userPosition} = usePosition();
 
   return position =>
     userPosition &&

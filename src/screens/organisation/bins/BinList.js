@@ -24,11 +24,11 @@ export function BinList({orgId, onSelect}) {
   const filter = {orgId, isInactiveOnly};
   const listQuery = usePagedQueryState(
     useGetOrganisationBinsInfiniteQuery(filter),
-    {
-      cacheKey: `organisationBins/${orgId}/${isInactiveOnly}`,
-    },
+    {cacheKey: `organisationBins/${orgId}/${isInactiveOnly}`},
   );
-  const countQuery = useQueryState(useGetOrganisationBinCountQuery(filter));
+  const countQuery = useQueryState(useGetOrganisationBinCountQuery(filter), {
+    cacheKey: `organisationBinCount/${orgId}/${isInactiveOnly}`,
+  });
   const refetch = () =>
     Promise.all([listQuery.refetch(), countQuery.refetch()]);
 

@@ -24,6 +24,7 @@ import {PositionField} from '../forms/PositionField';
 import {SaveFooter} from '../forms/SaveFooter';
 import {SegmentedField} from '../forms/SegmentedField';
 import {useDocumentForm} from '../forms/useDocumentForm';
+import {OpenIncidentBanner} from './OpenIncidentBanner';
 
 /** Edits `incident`, or raises one at `report` or at a position that the user picks. */
 export function IncidentForm({title, organisation, incident, report}) {
@@ -72,6 +73,9 @@ export function IncidentForm({title, organisation, incident, report}) {
       }>
       <ScrollContent>
         {report && <ReportCard report={report} />}
+        {report && !form.formState.isSubmitted && (
+          <OpenIncidentBanner reportId={report.id} />
+        )}
         {incident && (
           <ConfirmedButton
             variant="secondary"

@@ -22,16 +22,12 @@ export function IncidentsTab({organisation: {id: orgId}}) {
   const [status, setStatus] = useState('open');
   const query = usePagedQueryState(
     useGetOrganisationIncidentsInfiniteQuery({orgId, status}),
-    {
-      cacheKey: `organisationIncidents/${orgId}/${status}`,
-    },
+    {cacheKey: `organisationIncidents/${orgId}/${status}`},
   );
 
   const getTimeText = ({createdAt, closedAt}) =>
     closedAt
-      ? t('map.incidents.closedAt', {
-          time: formatRelativeTime(closedAt),
-        })
+      ? t('map.incidents.closedAt', {time: formatRelativeTime(closedAt)})
       : formatRelativeTime(createdAt);
 
   return (
@@ -57,7 +53,11 @@ export function IncidentsTab({organisation: {id: orgId}}) {
         renderItem={({item}) => (
           <IncidentCard
             incident={item}
-            caption={joinDetails(getTimeText(item), getDistanceCaption(item))}
+            caption={joinDetails(
+              getTimeText(item),
+              getDistanceCaption(item),
+              item.note,
+            )}
             onPress={() =>
               navigation.navigate(ROUTE_NAMES_BY_STATUS[status], {
                 incidentId: item.id,

@@ -4,17 +4,23 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {AppMap} from '../../../components/AppMap';
 import {ClusteredMarkers} from '../../../components/ClusteredMarkers';
 import {CountMarker} from '../../../components/CountMarker';
+import {IconButton} from '../../../components/IconButton';
 import {QueryBanner} from '../../../components/QueryBanner';
 import {TerritoryOutline} from '../../../components/TerritoryOutline';
+import {UserPositionMarker} from '../../../components/UserPositionMarker';
+import {useBottomInset} from '../../../hooks/useBottomInset';
 import {useMapViewport} from '../../../hooks/useMapViewport';
+import {usePosition} from '../../../hooks/usePosition';
 import {useQueryState} from '../../../hooks/useQueryState';
 import {useGetAreaSummaryQuery} from '../../../store/mapApi';
 import {colors, spacing} from '../../../theme';
+import {getRegionAround} from '../../../utils/coordinates';
 import {getTerritoryRegion} from '../../../utils/territoryGeometry';
 import {ClusterSheet} from './ClusterSheet';
 import {LAYER_RENDERERS} from './layers';
 
 const MAX_MARKER_COUNT = 100;
+const STREET_RADIUS_METERS = 150;
 
 /** A map of one of LAYER_RENDERERS that opens on the territory and loads only what is in view. */
 export function TerritoryLayerMap({layer, organisation, onSelect}) {
@@ -24,6 +30,8 @@ export function TerritoryLayerMap({layer, organisation, onSelect}) {
   const viewport = useMapViewport(getTerritoryRegion(territoryBBox, 0.92));
   const result = useGetAreaSummaryQuery({layer, orgId, box: viewport.box});
   const query = useQueryState(result);
+  const {position} = usePosition();
+  const bottomInset = useBottomInset();
   const [listedCluster, setListedCluster] = useState(null);
 
   const openCluster = cluster =>
@@ -35,6 +43,7 @@ export function TerritoryLayerMap({layer, organisation, onSelect}) {
     <View style={styles.container}>
       <AppMap accessibilityLabel={name} {...viewport.mapProps}>
         <TerritoryOutline territoryBBox={territoryBBox} />
+        {position && <UserPositionMarker position={position} />}
         {/* Unlike query.data, result.data keeps the previous markers while the next load. */}
         <ClusteredMarkers
           summary={result.data}
@@ -63,6 +72,17 @@ export function TerritoryLayerMap({layer, organisation, onSelect}) {
           />
         )}
       </View>
+      {position && (
+        <IconButton
+          isFloating
+          icon="crosshairs-gps"
+          label={t('map.recenter')}
+          onPress={() =>
+            viewport.moveTo(getRegionAround(position, STREET_RADIUS_METERS))
+          }
+          style={[styles.locateButton, {bottom: bottomInset + spacing.lg}]}
+        />
+      )}
       {listedCluster && (
         <ClusterSheet
           layer={layer}
@@ -84,4 +104,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   status: {gap: spacing.md, padding: spacing.lg, pointerEvents: 'box-none'},
+  locateButton: {position: 'absolute', end: spacing.lg},
 });
