@@ -6,7 +6,7 @@ import {
   setConversations,
   setConversationsError,
 } from '../store/chatSlice';
-import {selectUserId} from '../store/sessionSlice';
+import {dispatchForUser, selectUserId} from '../store/sessionSlice';
 import {classifyError} from '../utils/errors';
 import {subscribeWithRetry} from '../utils/subscribeWithRetry';
 import {useServices} from './useServices';
@@ -25,9 +25,15 @@ export function useConversationSync() {
         observer =>
           subscribeToConversations(firebase, {userId, maxCount}, observer),
         {
-          onData: conversations => dispatch(setConversations(conversations)),
+          onData: conversations =>
+            dispatch(dispatchForUser(userId, setConversations(conversations))),
           onError: error =>
-            dispatch(setConversationsError(classifyError(error))),
+            dispatch(
+              dispatchForUser(
+                userId,
+                setConversationsError(classifyError(error)),
+              ),
+            ),
         },
       ),
     [firebase, dispatch, userId, maxCount, attemptId],

@@ -9,6 +9,7 @@ import {setCategories} from '../store/categoriesSlice';
 import {selectIsOnline} from '../store/deviceSlice';
 import {updatePreferences} from '../store/preferencesSlice';
 import {
+  dispatchForUser,
   endSession,
   selectProfile,
   selectUserId,
@@ -54,7 +55,7 @@ function useProfileSync(userId) {
       ) {
         store.dispatch(updatePreferences({language: profile.language}));
       }
-      store.dispatch(setProfile(profile));
+      store.dispatch(dispatchForUser(userId, setProfile(profile)));
     }
 
     const unsubscribeFromProfile = subscribeWithRetry(

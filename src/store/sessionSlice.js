@@ -47,3 +47,15 @@ export const {
   selectIsProfileMissing,
   selectPendingProfile,
 } = sessionSlice.selectors;
+
+/**
+ * Dispatches `action` only while userId is signed in. A listener can deliver a snapshot between
+ * endSession and the effect cleanup that stops it, which would leave that data for the next account.
+ */
+export function dispatchForUser(userId, action) {
+  return (dispatch, getState) => {
+    if (selectUserId(getState()) === userId) {
+      dispatch(action);
+    }
+  };
+}
