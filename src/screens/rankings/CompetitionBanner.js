@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: spacing.sm,
-    marginTop: spacing.md,
+    marginVertical: spacing.xs,
     marginHorizontal: spacing.lg,
     padding: spacing.md,
     borderRadius: radii.card,

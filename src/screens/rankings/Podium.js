@@ -1,9 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
-import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {colors, radii, spacing} from '../../theme';
-import {RankingRow} from './RankingRow';
 import {useEntryDisplay} from './useEntryDisplay';
 
 const MEDAL_COLORS = [colors.rankFirst, colors.rankSecond, colors.rankThird];
@@ -55,23 +53,7 @@ function PodiumEntry({entry}) {
   );
 }
 
-/** Three columns are too narrow for large text, which gets rows instead. */
 export function Podium({entries}) {
-  const isLargeText = useIsLargeText();
-
-  if (isLargeText) {
-    return (
-      <View style={styles.rows}>
-        {entries.map((entry, index) => (
-          <RankingRow
-            key={entry.userId}
-            entry={entry}
-            isShaded={index % 2 === 1}
-          />
-        ))}
-      </View>
-    );
-  }
   return (
     <View style={styles.podium}>
       {ENTRY_INDEXES.map(index =>
@@ -88,7 +70,6 @@ export function Podium({entries}) {
 }
 
 const styles = StyleSheet.create({
-  rows: {paddingTop: spacing.md},
   podium: {flexDirection: 'row', gap: spacing.sm, padding: spacing.md},
   column: {flex: 1, alignItems: 'center'},
   portrait: {height: LEADER_RING_SIZE, justifyContent: 'flex-end'},

@@ -3,6 +3,7 @@ import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {PullToRefresh} from '../../components/PullToRefresh';
 import {useBottomInset} from '../../hooks/useBottomInset';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {spacing} from '../../theme';
 import {PinnedRow} from './PinnedRow';
 import {Podium, PODIUM_SIZE} from './Podium';
@@ -14,12 +15,18 @@ const VIEWABILITY_CONFIG = {
 };
 
 /** The podium is a list item, so that FlashList reports its visibility like that of a row. */
-function createItems(entries) {
+function createItems(entries, hasPodium) {
+  const rows = entries.map(entry => ({
+    id: entry.userId,
+    type: 'row',
+    entries: [entry],
+  }));
+  if (!hasPodium) {
+    return rows;
+  }
   return [
     {id: 'podium', type: 'podium', entries: entries.slice(0, PODIUM_SIZE)},
-    ...entries
-      .slice(PODIUM_SIZE)
-      .map(entry => ({id: entry.userId, type: 'row', entries: [entry]})),
+    ...rows.slice(PODIUM_SIZE),
   ];
 }
 
@@ -35,7 +42,12 @@ function renderItem({item: {type, entries}, index}) {
 export function RankingList({ranking, rankingType, header, onRefresh}) {
   const {entries, currentUserEntry} = ranking;
   const marginBottom = useBottomInset() + spacing.sm;
-  const items = useMemo(() => createItems(entries), [entries]);
+  // The podium's three columns are too narrow for large text.
+  const hasPodium = !useIsLargeText();
+  const items = useMemo(
+    () => createItems(entries, hasPodium),
+    [entries, hasPodium],
+  );
   // FlashList reports changes by index, so stored items would be stale after a refresh.
   const [visibleIndexes, setVisibleIndexes] = useState([]);
   const isOwnEntryVisible = visibleIndexes

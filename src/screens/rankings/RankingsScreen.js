@@ -78,5 +78,9 @@ export function RankingsScreen() {
 }
 
 const styles = StyleSheet.create({
-  periods: {marginTop: spacing.md, marginHorizontal: spacing.lg},
+  periods: {
+    marginTop: spacing.md,
+    marginBottom: spacing.sm,
+    marginHorizontal: spacing.lg,
+  },
 });
