@@ -11,6 +11,7 @@ const DIRECTIONAL_ICONS = [
   'logout',
   'send',
   'sort-variant',
+  'undo-variant',
 ];
 
 /** A decorative Material Design icon; the control that holds it has the label. */

@@ -63,11 +63,13 @@ export function createFormatters(t, language) {
     if (now - new Date(date) < MINUTE_MS) {
       return t('common.justNow');
     }
-    return formatDistanceStrict(date, now, {
+    const text = formatDistanceStrict(date, now, {
       addSuffix: true,
       roundingMethod: 'trunc',
       locale: DATE_FNS_LOCALES[language],
     });
+    // date-fns leaves the Arabic dual in the nominative, but "ago" governs the genitive.
+    return language === 'ar' ? text.replace(/ان$/, 'ين') : text;
   }
 
   function formatDistance(distanceMeters) {

@@ -27,6 +27,8 @@ test.each([
 test.each([
   ['en', 2.9 * HOUR_MS, '2 hours ago'],
   ['fr', 2 * HOUR_MS, 'il y a 2 heures'],
+  ['ar', 2 * HOUR_MS, 'منذ ساعتين'],
+  ['ar', 3 * HOUR_MS, 'منذ 3 ساعات'],
   ['en', 20_000, 'just now'],
   ['en', -HOUR_MS, 'just now'],
 ])('formats an age in %s: %d ms is "%s"', (language, ageMs, expected) => {
