@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {colors, spacing} from '../theme';
 import {joinDetails} from '../utils/joinDetails';
 import {AppText} from './AppText';
@@ -20,10 +21,12 @@ export function ListRow({
   ...touchableProps
 }) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, isLargeText && styles.wrapping, style];
   const content = (
     <>
       {start ?? (icon && <Icon name={icon} color={iconColor} />)}
-      <View style={styles.texts}>
+      <View style={isLargeText ? styles.wideTexts : styles.texts}>
         <AppText
           variant="label"
           color={touchableProps.isDisabled ? colors.textMuted : titleColor}>
@@ -43,7 +46,7 @@ export function ListRow({
   );
 
   if (!onPress) {
-    return <View style={[styles.row, style]}>{content}</View>;
+    return <View style={rowStyle}>{content}</View>;
   }
   return (
     <Touchable
@@ -53,7 +56,7 @@ export function ListRow({
         description,
       )}
       onPress={() => onPress()}
-      style={[styles.row, style]}
+      style={rowStyle}
       {...touchableProps}>
       {content}
     </Touchable>
@@ -69,5 +72,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  // An `end` that leaves the texts less than their basis moves to its own line.
+  wrapping: {flexWrap: 'wrap', justifyContent: 'flex-end'},
+  wideTexts: {flexGrow: 1, flexShrink: 1, flexBasis: '50%'},
   texts: {flex: 1},
 });
