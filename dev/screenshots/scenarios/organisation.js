@@ -45,14 +45,15 @@ const MAP_SEGMENT = ['radio', 'organisation.bins.map'];
 // The button's name holds a date range in every language.
 const PERIOD_BUTTON = ['button', / – /];
 
-function defineTerritoryState(name, device, fields) {
+/** Returns a scenario that opens `tab` after the device has entered a state. */
+function defineTabState(name, tab, device, fields) {
   return {
-    name: `territory-${name}`,
+    name,
     ...MEMBER,
     ...fields,
     async steps({press, setDevice}) {
       await setDevice(device);
-      await press(...TERRITORY_TAB);
+      await press(...tab);
     },
   };
 }
@@ -117,12 +118,18 @@ const listScenarios = [
     steps: ({setDevice}) => setDevice({isOnline: false}),
   },
   {
-    name: 'reports-slow',
+    name: 'slow',
     ...MEMBER,
     device: {serverState: 'stalled'},
     isSlow: true,
   },
-  {name: 'reports-error', ...MEMBER, device: {serverState: 'failing'}},
+  defineTabState(
+    'bins-slow',
+    BINS_TAB,
+    {serverState: 'stalled'},
+    {isSlow: true},
+  ),
+  defineTabState('bins-offline', BINS_TAB, {isOnline: false}),
   {name: 'bins', ...MEMBER, isMain: true, steps: pressEach(BINS_TAB)},
   {
     name: 'bins-filtered',
@@ -291,9 +298,14 @@ const territoryScenarios = [
     steps: pressEach(TERRITORY_TAB, ['button', 'organisation.export.open']),
   },
   {name: 'territory-hotspots', ...MEMBER, route: 'TerritoryHotspots'},
-  defineTerritoryState('slow', {serverState: 'stalled'}, {isSlow: true}),
-  defineTerritoryState('error', {serverState: 'failing'}),
-  defineTerritoryState('offline', {isOnline: false}),
+  defineTabState(
+    'territory-slow',
+    TERRITORY_TAB,
+    {serverState: 'stalled'},
+    {isSlow: true},
+  ),
+  defineTabState('territory-error', TERRITORY_TAB, {serverState: 'failing'}),
+  defineTabState('territory-offline', TERRITORY_TAB, {isOnline: false}),
 ];
 
 export const scenarios = [

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryView} from '../../components/QueryView';
@@ -7,6 +8,7 @@ import {colors} from '../../theme';
 /** Renders `children(document)`, a whole screen, once `query` has a document, and its states until then. */
 export function DocumentLoader({title, query, missingTitle, children}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
 
   if (query.data) {
     return children(query.data);
@@ -19,6 +21,8 @@ export function DocumentLoader({title, query, missingTitle, children}) {
             icon="information-outline"
             color={colors.textMuted}
             title={missingTitle ?? t('errors.not-found')}
+            actionLabel={t('common.close')}
+            onAction={navigation.goBack}
           />
         )}
       </QueryView>

@@ -20,7 +20,7 @@ import {ClusterSheet} from './ClusterSheet';
 import {LAYER_RENDERERS} from './layers';
 
 const MAX_MARKER_COUNT = 100;
-const STREET_RADIUS_METERS = 150;
+const STREET_RADIUS_METERS = 300;
 
 /** A map of one of LAYER_RENDERERS that opens on the territory and loads only what is in view. */
 export function TerritoryLayerMap({layer, organisation, onSelect}) {
