@@ -23,11 +23,12 @@ export function App({services}) {
           <PersistGate persistor={persistor}>
             <SafeAreaProvider>
               <AppearanceProvider>
-                <SnackbarProvider>
-                  <ConfirmProvider>
+                {/* In this order, a snackbar cannot cover a dialog's buttons. */}
+                <ConfirmProvider>
+                  <SnackbarProvider>
                     <RootNavigator />
-                  </ConfirmProvider>
-                </SnackbarProvider>
+                  </SnackbarProvider>
+                </ConfirmProvider>
               </AppearanceProvider>
             </SafeAreaProvider>
           </PersistGate>

@@ -1,4 +1,8 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {
+  isHiddenFromAccessibility,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {firestore} from '../../../functions/src/core/firebase';
 import {signInWithPassword} from '../../../src/services/firebase/accounts';
 import {createBlock, createMessage} from '../../support/chat';
@@ -30,6 +34,17 @@ async function submitPasswordChange(password) {
 
 beforeEach(async () => {
   ({maya, tomas} = await createChatUsers());
+});
+
+test('a dialog covers the snackbar, which would hide its buttons', async () => {
+  await renderSettings();
+  await submitPasswordChange(maya.password);
+  const snackbarText = await screen.findByText(/password has been changed/);
+
+  await pressButton('Sign out');
+  await screen.findByRole('button', {name: 'Cancel'});
+
+  expect(isHiddenFromAccessibility(snackbarText)).toBe(true);
 });
 
 describe('profile', () => {
