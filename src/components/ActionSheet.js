@@ -4,9 +4,10 @@ import {RowGroup} from './RowGroup';
 import {Sheet} from './Sheet';
 
 /** A menu. `actions` lists `{label, icon, description?, isDestructive?, onPress}`; falsy entries are skipped. */
-export function ActionSheet({actions, ...sheetProps}) {
+export function ActionSheet({actions, children, ...sheetProps}) {
   return (
     <Sheet {...sheetProps}>
+      {children}
       <RowGroup>
         {actions
           .filter(Boolean)

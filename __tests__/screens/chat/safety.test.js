@@ -56,6 +56,16 @@ test.each([
   });
 });
 
+test('offers the text of a received message for copying', async () => {
+  await createMessage(tomas, maya, {text: 'Gate code 4711'});
+  await renderConversation();
+
+  await pressButton(/^Tomás R\. · Gate code/);
+
+  await screen.findByText('Message from Tomás R.');
+  expect(screen.getByText('Gate code 4711')).toHaveProp('selectable', true);
+});
+
 test('offers a suspended user neither blocking nor flagging', async () => {
   await createMessage(tomas, maya, {text: 'Buy now'});
   await firestore.doc(`users/${maya.id}`).update({isSuspended: true});

@@ -34,9 +34,9 @@ export function Conversation({
   const listRef = useRef(null);
   useMarkAsRead(conversationId, query.data !== undefined);
 
-  function openMenu(targetType, targetId) {
+  function openMenu(targetType, targetId, text) {
     Keyboard.dismiss();
-    setMenuTarget({targetType, targetId});
+    setMenuTarget({targetType, targetId, text});
   }
 
   function handleSend() {
@@ -67,7 +67,9 @@ export function Conversation({
               messages={messages}
               member={member}
               olderPageAction={olderPageAction}
-              onOpenMenu={hasMenu ? ({id}) => openMenu('message', id) : null}
+              onOpenMenu={
+                hasMenu ? ({id, text}) => openMenu('message', id, text) : null
+              }
             />
           )
         }

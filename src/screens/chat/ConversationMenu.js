@@ -1,9 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionSheet} from '../../components/ActionSheet';
+import {AppText} from '../../components/AppText';
 import {ReportAbuseSheet} from '../../components/ReportAbuseSheet';
+import {colors} from '../../theme';
 
-/** `target` is the `{targetType, targetId}` of the member or of one of their messages; null hides the menu. */
+/** `target` is `{targetType, targetId}` for the member, with `text` for a message; null hides the menu. */
 export function ConversationMenu({
   target,
   onDismiss,
@@ -17,7 +19,11 @@ export function ConversationMenu({
   const flagItem = {
     label: t('chat.thread.reportAbuse'),
     icon: 'flag-outline',
-    onPress: () => setAbuseTarget(target),
+    onPress: () =>
+      setAbuseTarget({
+        targetType: target.targetType,
+        targetId: target.targetId,
+      }),
   };
   const blockItem = {
     label: t('chat.block.block'),
@@ -41,8 +47,14 @@ export function ConversationMenu({
             ? t('chat.message.menuTitle', {name: member.name})
             : member.name
         }
-        actions={[flagItem, blocking.isBlocked ? unblockItem : blockItem]}
-      />
+        actions={[flagItem, blocking.isBlocked ? unblockItem : blockItem]}>
+        {/* A press on a received bubble opens this menu, so its text can be copied only here. */}
+        {target?.targetType === 'message' && (
+          <AppText selectable color={colors.textMuted}>
+            {target.text}
+          </AppText>
+        )}
+      </ActionSheet>
       <ReportAbuseSheet
         isVisible={abuseTarget !== null}
         onDismiss={() => setAbuseTarget(null)}
