@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.header,
     paddingHorizontal: spacing.xs,
   },
-  title: {flex: 1},
+  title: {flex: 1, minWidth: 0},
 });
