@@ -140,6 +140,16 @@ describe('a queued report', () => {
     expect(screen.queryByText('Possible duplicate')).toBeNull();
   });
 
+  test('does not label its GPS pin as placed by the user', async () => {
+    await openWithQueuedReport({isOnline: false});
+    await chooseOption('Edit report');
+
+    await pressButton('Next');
+    await pressButton('Next');
+
+    expect(await screen.findByText('Saved position')).toBeOnTheScreen();
+  });
+
   test('is deleted offline, with its photo', async () => {
     const {services} = await openWithQueuedReport({isOnline: false});
 

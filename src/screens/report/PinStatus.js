@@ -21,6 +21,13 @@ export function PinStatus({pin, isLocating}) {
           : t('report.location.noPin'),
       };
     }
+    if (pin.isSaved) {
+      return {
+        icon: 'map-marker-check',
+        color: colors.primary,
+        text: t('report.location.saved'),
+      };
+    }
     if (pin.accuracyMeters === undefined) {
       return {
         icon: 'gesture-tap',

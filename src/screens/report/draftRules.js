@@ -36,5 +36,10 @@ export function toQueuedReport(
 }
 
 export function toDraft({lat, lon, comment, ...fields}) {
-  return {...fields, comment: comment ?? '', pin: {lat, lon}, step: 'photos'};
+  return {
+    ...fields,
+    comment: comment ?? '',
+    pin: {lat, lon, isSaved: true},
+    step: 'photos',
+  };
 }
