@@ -27,6 +27,7 @@ test('scales down to a 1600 px JPEG at quality 70 without metadata', async () =>
 test.each([
   ['Unable to load source image from path', 'photo-unreadable'],
   ['write failed: ENOSPC (No space left on device)', 'storage-full'],
+  ["Can't save the image. Check your compression format", 'storage-full'],
 ])('maps the error "%s" to %s', async (message, reason) => {
   ImageResizer.createResizedImage.mockRejectedValue(new Error(message));
 

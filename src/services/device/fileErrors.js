@@ -5,13 +5,14 @@ const IOS_STORAGE_FULL_CODES = [
   'ENSCOCOAERRORDOMAIN640',
   'ENSPOSIXERRORDOMAIN28',
 ];
-const ANDROID_STORAGE_FULL_PATTERN = /ENOSPC|No space left/;
+// The last is the iOS image resizer's only message for a failed write.
+const STORAGE_FULL_PATTERN = /ENOSPC|No space left|Can't save the image/;
 
 /** Converts a native I/O error to an AppError with reason `storage-full` or defaultReason. */
 export function createFileError(error, defaultReason) {
   const isStorageFull =
     IOS_STORAGE_FULL_CODES.includes(error.code) ||
-    ANDROID_STORAGE_FULL_PATTERN.test(error.message);
+    STORAGE_FULL_PATTERN.test(error.message);
   return new AppError(
     isStorageFull ? 'storage-full' : defaultReason,
     error.message,
