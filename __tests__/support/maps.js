@@ -10,7 +10,7 @@ export async function pressMap(position) {
 
 export async function panMap(region) {
   const map = await screen.findByTestId('map');
-  fireEvent(map, 'regionChangeComplete', region, {isGesture: true});
+  fireEvent(map, 'regionChangeComplete', region);
 }
 
 export function dragMarker(marker, position) {

@@ -1,28 +1,17 @@
 import {useEffect, useEffectEvent, useImperativeHandle, useState} from 'react';
 import {Pressable, View} from 'react-native';
 
-function getEnclosingRegion(coordinates) {
-  const getRange = axis => {
-    const values = coordinates.map(coordinate => coordinate[axis]);
-    const [min, max] = [Math.min(...values), Math.max(...values)];
-    return {[axis]: (min + max) / 2, [`${axis}Delta`]: max - min};
-  };
-  return {...getRange('latitude'), ...getRange('longitude')};
-}
-
 /** Its host view has testID "map", the map's props, and the camera's region as `visibleRegion`. */
 function MapView({ref, ...props}) {
   const [cameraRegion, setCameraRegion] = useState(props.initialRegion);
 
   useImperativeHandle(ref, () => ({
     animateToRegion: region => setCameraRegion(region),
-    fitToCoordinates: coordinates =>
-      setCameraRegion(getEnclosingRegion(coordinates)),
   }));
 
   const reportReady = useEffectEvent(() => props.onMapReady?.());
   const reportRegion = useEffectEvent(region =>
-    props.onRegionChangeComplete?.(region, {isGesture: false}),
+    props.onRegionChangeComplete?.(region),
   );
   useEffect(() => {
     reportReady();
@@ -33,13 +22,7 @@ function MapView({ref, ...props}) {
     }
   }, [cameraRegion]);
 
-  return (
-    <View
-      testID="map"
-      {...props}
-      visibleRegion={props.region ?? cameraRegion}
-    />
-  );
+  return <View testID="map" {...props} visibleRegion={cameraRegion} />;
 }
 
 function Marker({onPress, ...props}) {
@@ -48,7 +31,6 @@ function Marker({onPress, ...props}) {
   }
   const event = {
     nativeEvent: {action: 'marker-press', coordinate: props.coordinate},
-    stopPropagation() {},
   };
   return (
     <Pressable

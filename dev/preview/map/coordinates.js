@@ -7,7 +7,6 @@ export function toMapEvent(latLng, fields) {
   const {lat, lng} = latLng.wrap();
   return {
     nativeEvent: {...fields, coordinate: {latitude: lat, longitude: lng}},
-    stopPropagation() {},
   };
 }
 
