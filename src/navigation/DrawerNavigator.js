@@ -2,6 +2,7 @@ import {createDrawerNavigator} from '@react-navigation/drawer';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import {ScreenErrorBoundary} from '../components/ScreenErrorBoundary';
 import {selectProfile} from '../store/sessionSlice';
 import {colors, radii, sizes} from '../theme';
 import {CaptureLayout} from './CaptureLayout';
@@ -15,12 +16,14 @@ const Drawer = createDrawerNavigator();
 
 const renderSideMenu = props => <SideMenu {...props} />;
 
-const renderLayout = ({route, children}) =>
-  MENU_ITEMS[route.name].section === 'citizen' ? (
-    <CaptureLayout>{children}</CaptureLayout>
+function renderLayout({route, children}) {
+  const content = <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
+  return MENU_ITEMS[route.name].section === 'citizen' ? (
+    <CaptureLayout>{content}</CaptureLayout>
   ) : (
-    children
+    content
   );
+}
 
 export function DrawerNavigator() {
   const {t} = useTranslation();

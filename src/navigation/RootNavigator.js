@@ -2,6 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
+import {ScreenErrorBoundary} from '../components/ScreenErrorBoundary';
 import {SheetHost} from '../components/SheetHost';
 import {useDeviceSync} from '../hooks/useDeviceSync';
 import {useDirectionPrompt} from '../hooks/useDirectionPrompt';
@@ -39,7 +40,11 @@ function StageGuard({children}) {
   return stage === initialStage ? children : null;
 }
 
-const renderLayout = ({children}) => <StageGuard>{children}</StageGuard>;
+const renderLayout = ({children}) => (
+  <StageGuard>
+    <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+  </StageGuard>
+);
 
 const Stack = createStackNavigator();
 
