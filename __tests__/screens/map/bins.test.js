@@ -43,6 +43,23 @@ describe('Nearest suitable bin', () => {
     ]);
   });
 
+  test('appears on an open report once the phone reconnects', async () => {
+    await createBinAt(300);
+    const user = await createUser();
+    const {id} = await createReport(user, {categoryIds: ['glass']});
+    const {navigate, setDevice} = await renderApp({user});
+    await screen.findByRole('button', {name: /^Pin · Glass/});
+    setDevice({isOnline: false});
+    navigate('TrashDetail', {reportId: id});
+    await screen.findByText('Within 2 km');
+
+    setDevice({isOnline: true});
+
+    expect(
+      await screen.findByText('Glass, 300 m from this spot'),
+    ).toBeOnTheScreen();
+  });
+
   test('has an empty state', async () => {
     await openNewReport();
 

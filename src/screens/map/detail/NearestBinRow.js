@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../../components/ListRow';
 import {useCategoryText} from '../../../hooks/useCategoryText';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {usePagedQueryState} from '../../../hooks/usePagedQueryState';
 import {useGetNearestInfiniteQuery} from '../../../store/mapApi';
 import {
   getMatchingCategoryIds,
@@ -14,10 +15,10 @@ export function NearestBinRow({report}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatDistance, formatList} = useFormatters();
-  const {currentData, hasNextPage} = useGetNearestInfiniteQuery(
-    getSuitableBinSearch(report),
+  const {data: bins, hasNextPage} = usePagedQueryState(
+    useGetNearestInfiniteQuery(getSuitableBinSearch(report)),
   );
-  const bin = currentData?.pages[0].items[0];
+  const bin = bins?.[0];
   const categoryText = useCategoryText(
     bin ? getMatchingCategoryIds(bin, report) : [],
   );
@@ -28,7 +29,7 @@ export function NearestBinRow({report}) {
       return formatList([categoryText, t('map.bins.distance', {distance})]);
     }
     const distance = formatDistance(MAX_BIN_DISTANCE_METERS);
-    return currentData && !hasNextPage
+    return bins && !hasNextPage
       ? t('map.bins.none', {distance})
       : t('map.bins.range', {distance});
   }
