@@ -1,25 +1,29 @@
 import {ScrollView, StyleSheet} from 'react-native';
 import {useBottomInset} from '../hooks/useBottomInset';
-import {useFocusedInputScroll} from '../hooks/useFocusedInputScroll';
+import {useFieldScroll} from '../hooks/useFieldScroll';
 import {spacing} from '../theme';
+import {ScrollToFieldContext} from './FocusableField';
 import {PullToRefresh} from './PullToRefresh';
 
 /** A screen's scrolling body, with the gutter, gaps between children and bottom clearance. */
-export function ScrollContent({onRefresh, ...scrollViewProps}) {
+export function ScrollContent({onRefresh, children, ...otherProps}) {
   const bottomInset = useBottomInset();
-  const focusScrollProps = useFocusedInputScroll();
+  const {scrollToField, scrollViewProps} = useFieldScroll();
 
   return (
     <ScrollView
-      {...focusScrollProps}
+      {...scrollViewProps}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={[
         styles.content,
         {paddingBottom: bottomInset + spacing.lg},
       ]}
-      {...scrollViewProps}
-    />
+      {...otherProps}>
+      <ScrollToFieldContext value={scrollToField}>
+        {children}
+      </ScrollToFieldContext>
+    </ScrollView>
   );
 }
 

@@ -3,12 +3,14 @@ import {colors, spacing} from '../theme';
 import {joinDetails} from '../utils/joinDetails';
 import {AppText} from './AppText';
 import {FieldMessage} from './FieldMessage';
+import {FocusableField} from './FocusableField';
 import {Icon} from './Icon';
 import {fieldStyles} from './TextField';
 import {Touchable} from './Touchable';
 
 /** Looks like a TextField and opens a picker. */
 export function SelectField({
+  ref,
   label,
   valueText,
   placeholder,
@@ -24,7 +26,7 @@ export function SelectField({
   }
 
   return (
-    <View>
+    <FocusableField ref={ref}>
       <Touchable
         label={joinDetails(label, valueText)}
         isDisabled={isDisabled}
@@ -46,7 +48,7 @@ export function SelectField({
         />
       </Touchable>
       <FieldMessage error={error} hint={hint} />
-    </View>
+    </FocusableField>
   );
 }
 

@@ -12,7 +12,6 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCreateProfileMutation} from '../../store/accountsApi';
 import {selectEmail, selectPendingProfile} from '../../store/sessionSlice';
 import {colors} from '../../theme';
-import {ConsentError} from './ConsentError';
 import {ProfileFields} from './ProfileFields';
 import {useProfileDefaults} from './useProfileDefaults';
 
@@ -51,14 +50,11 @@ export function CompleteProfileForm({onSignOut}) {
         />
       }
       footer={
-        <>
-          <ConsentError control={control} />
-          <SubmitButton
-            action={action}
-            label={t('common.continue')}
-            onPress={handleSubmit(action.run)}
-          />
-        </>
+        <SubmitButton
+          action={action}
+          label={t('common.continue')}
+          onPress={handleSubmit(action.run)}
+        />
       }>
       <ScrollContent>
         <AppText color={colors.textMuted}>

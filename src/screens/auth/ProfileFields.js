@@ -39,6 +39,7 @@ export function ProfileFields({control}) {
         returnKeyType="done"
       />
       <SelectField
+        ref={countryField.ref}
         label={t('common.country')}
         valueText={countryField.value && formatCountry(countryField.value)}
         placeholder={t('common.choose')}

@@ -11,7 +11,6 @@ import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useCreateAccountMutation} from '../../store/accountsApi';
 import {setPendingProfile} from '../../store/sessionSlice';
 import {getNewPasswordRules} from '../../utils/validationRules';
-import {ConsentError} from './ConsentError';
 import {EmailField} from './EmailField';
 import {ProfileFields} from './ProfileFields';
 import {useProfileDefaults} from './useProfileDefaults';
@@ -42,14 +41,11 @@ export function SignUpScreen() {
     <Screen
       title={t('auth.createAccount')}
       footer={
-        <>
-          <ConsentError control={control} />
-          <SubmitButton
-            action={action}
-            label={t('auth.signUp')}
-            onPress={handleSubmit(action.run)}
-          />
-        </>
+        <SubmitButton
+          action={action}
+          label={t('auth.signUp')}
+          onPress={handleSubmit(action.run)}
+        />
       }>
       <ScrollContent>
         <EmailField

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {Card} from '../../../components/Card';
 import {FieldMessage} from '../../../components/FieldMessage';
+import {FocusableField} from '../../../components/FocusableField';
 import {IconTile} from '../../../components/IconTile';
 import {SponsorLogo} from '../../../components/SponsorLogo';
 import {SubmitButton} from '../../../components/SubmitButton';
@@ -46,7 +47,7 @@ export function LogoField({control, storedUrl}) {
   });
 
   return (
-    <View>
+    <FocusableField ref={field.ref}>
       <Card>
         <View style={styles.preview}>
           {uri ? (
@@ -74,7 +75,7 @@ export function LogoField({control, storedUrl}) {
         error={fieldState.error?.message}
         hint={t('admin.sponsors.logoHint')}
       />
-    </View>
+    </FocusableField>
   );
 }
 

@@ -20,6 +20,7 @@ export function ScheduleField({control, status}) {
   return (
     <>
       <SelectField
+        ref={field.ref}
         icon="calendar-range"
         label={t('admin.competitions.dates')}
         valueText={valueText}

@@ -26,6 +26,7 @@ export function TerritoryField({control}) {
   return (
     <>
       <SelectField
+        ref={field.ref}
         label={t('organisation.tabs.territory')}
         valueText={field.value && t('organisation.territory.change')}
         placeholder={t('organisation.territory.frame')}

@@ -83,6 +83,7 @@ export function BinForm({title, organisation, bin}) {
           }))}
         />
         <LabelledField
+          ref={categoriesField.ref}
           label={t('organisation.bins.accepts')}
           error={categoriesState.error?.message}>
           <CategoryGrid

@@ -1,12 +1,13 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {FieldMessage} from '../../../components/FieldMessage';
+import {FocusableField} from '../../../components/FocusableField';
 import {colors, spacing} from '../../../theme';
 
 /** Puts a label above a control that has none of its own, and its error or hint below. */
-export function LabelledField({label, error, hint, children}) {
+export function LabelledField({ref, label, error, hint, children}) {
   return (
-    <View>
+    <FocusableField ref={ref}>
       <AppText
         variant="label"
         role="heading"
@@ -16,7 +17,7 @@ export function LabelledField({label, error, hint, children}) {
       </AppText>
       {children}
       <FieldMessage error={error} hint={hint} />
-    </View>
+    </FocusableField>
   );
 }
 

@@ -53,6 +53,7 @@ export function PositionField({
 
   return (
     <LabelledField
+      ref={field.ref}
       label={t('organisation.form.location')}
       error={fieldState.error?.message}
       hint={t('organisation.form.positionHint')}>

@@ -2,11 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
 import {SubmitButton} from '../../../components/SubmitButton';
 
-/** The save button of a bin or incident. It repeats the first error, whose field may be off screen. */
+/** The save button of a bin or incident, disabled unless the organisation is verified. */
 export function SaveFooter({organisation, form, action, label}) {
   const {t} = useTranslation();
-  const {errors, isSubmitted} = form.formState;
-  const [firstError] = Object.values(errors);
 
   return (
     <>
@@ -15,9 +13,6 @@ export function SaveFooter({organisation, form, action, label}) {
           tone="warning"
           message={t(`organisation.statuses.${organisation.status}`)}
         />
-      )}
-      {isSubmitted && firstError && (
-        <Banner tone="error" message={firstError.message} />
       )}
       <SubmitButton
         action={action}
