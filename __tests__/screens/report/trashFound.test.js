@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {DEMO_POSITION} from '../../../dev/seed/demoAccounts';
 import {AppError} from '../../../src/utils/errors';
 import {fillField, pressButton, pressControl} from '../../support/controls';
@@ -30,6 +30,24 @@ async function sendAndReadReport() {
 beforeEach(resetEmulators);
 
 describe('photos', () => {
+  test('a refused photo can be replaced from the result screen', async () => {
+    const {setDevice} = await renderSignedIn({device: {mediaFault: 'refuse'}});
+    await openLocationStep();
+    await pressButton('Send');
+    await screen.findByText('Could not be sent');
+    setDevice({mediaFault: null});
+
+    await pressButton('Edit report');
+    await pressButton('Remove photo');
+    await pressButton('Camera');
+    await pressButton('Next');
+    await pressButton('Save');
+
+    await waitFor(async () =>
+      expect(await readCollection('reports')).toHaveLength(1),
+    );
+  });
+
   test('cancelling the camera shows the photo step with the gallery', async () => {
     await renderSignedIn({
       services: {imagePicker: {takePhoto: async () => null}},

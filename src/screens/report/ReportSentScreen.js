@@ -8,7 +8,7 @@ import {useCategories} from '../../hooks/useCategories';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useServices} from '../../hooks/useServices';
 import {requestNotificationsOnce} from '../../store/permissionThunks';
-import {selectReportDelivery} from '../../store/queue';
+import {selectQueueItem, selectReportDelivery} from '../../store/queue';
 import {useGetReportQuery} from '../../store/reportsApi';
 import {selectUserId} from '../../store/sessionSlice';
 import {colors} from '../../theme';
@@ -32,6 +32,9 @@ export function ReportSentScreen({navigation, route}) {
   const {formatDateTime} = useFormatters();
   const userId = useSelector(selectUserId);
   const delivery = useSelector(state => selectReportDelivery(state, reportId));
+  const queueItem = useSelector(state => selectQueueItem(state, reportId));
+  const isCorrectable =
+    queueItem?.isFailed && queueItem.submissionStatus === 'unsent';
   // Acceptance deletes the local photo, so the card then needs the stored one.
   const {currentData: storedReport} = useGetReportQuery(reportId, {
     skip: delivery?.status !== 'accepted',
@@ -71,6 +74,16 @@ export function ReportSentScreen({navigation, route}) {
         status={CHIP_STATUSES[delivery?.status]}
         caption={formatDateTime(queuedReport.capturedAt)}
       />
+      {isCorrectable && (
+        <Button
+          variant="secondary"
+          icon="pencil-outline"
+          label={t('contributions.editReport')}
+          onPress={() =>
+            navigation.navigate('EditQueuedReport', {queuedReport})
+          }
+        />
+      )}
       <AppText variant="title" isCentered>
         {t('report.sent.question')}
       </AppText>
