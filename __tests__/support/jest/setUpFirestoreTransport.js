@@ -20,7 +20,8 @@ global.Request = class extends global.Request {
 global.navigator = {
   ...global.navigator,
   sendBeacon(url) {
-    platformFetch(new global.Request(url, {method: 'POST'}));
+    // A beacon has no way to report a failure.
+    platformFetch(new global.Request(url, {method: 'POST'})).catch(() => {});
     return true;
   },
 };
