@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector, useStore} from 'react-redux';
@@ -13,9 +14,15 @@ export function useQueueRunner() {
   const services = useServices();
   const userId = useSelector(selectUserId);
   const showSnackbar = useSnackbar();
-  const showConflict = useEffectEvent(stageType =>
-    showSnackbar(t(`contributions.conflicts.${stageType}`)),
-  );
+  // Outside a screen, this is the navigation container.
+  const navigation = useNavigation();
+  const showConflict = useEffectEvent((stageType, reportId) => {
+    const route = navigation.getCurrentRoute();
+    // That screen states the conflict itself.
+    if (route?.name !== 'CleanupSent' || route.params.reportId !== reportId) {
+      showSnackbar(t(`contributions.conflicts.${stageType}`));
+    }
+  });
 
   useEffect(() => {
     store.dispatch(deleteOrphanedPhotos());
@@ -23,7 +30,7 @@ export function useQueueRunner() {
       store,
       services,
       userId,
-      onConflict: stageType => showConflict(stageType),
+      onConflict: (stageType, reportId) => showConflict(stageType, reportId),
     });
   }, [store, services, userId]);
 }

@@ -138,6 +138,7 @@ test('the second cleaner reads that it was just cleaned and earns nothing', asyn
 
   expect(await screen.findByText('Already cleaned')).toBeOnTheScreen();
   expect(screen.queryByText(/Cleaner point/)).toBeNull();
+  expect(screen.queryByText(/cleaned that spot first/)).toBeNull();
 });
 
 test('a cleanup whose photo was refused can be repeated with another', async () => {

@@ -57,7 +57,7 @@ async function sendUpdate({item, getItem, sendRequest, onConflict}) {
     await sendRequest(({firebase}) =>
       updateReport(firebase, {reportId, isNameHidden: update.isNameHidden}),
     );
-    onConflict('update');
+    onConflict('update', item.reportId);
   }
   return getItem()?.update === update ? {update: null} : {};
 }
@@ -77,7 +77,7 @@ async function sendCleanup({item, sendRequest, onConflict}) {
     return {cleanupResult: {awardedPoints}};
   } catch (error) {
     rethrowUnlessCleaned(error);
-    onConflict('cleanup');
+    onConflict('cleanup', item.reportId);
     return {cleanupResult: {awardedPoints: 0, error: classifyError(error)}};
   }
 }
@@ -87,7 +87,7 @@ async function sendRemoval({item, sendRequest, onConflict}) {
     await sendRequest(({firebase}) => removeReport(firebase, item.reportId));
   } catch (error) {
     rethrowUnlessCleaned(error);
-    onConflict('removal');
+    onConflict('removal', item.reportId);
   }
   return {isRemovalSettled: true};
 }

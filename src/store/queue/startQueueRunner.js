@@ -37,7 +37,7 @@ function getDelayMs(item, now) {
 
 /**
  * Sends the queue of userId whenever an item is due, and returns the function that stops it.
- * onConflict(stageType) reports a stage that was dropped because the report is already cleaned.
+ * onConflict(stageType, reportId) reports a stage that was dropped because the report is already cleaned.
  */
 export function startQueueRunner({store, services, userId, onConflict}) {
   let connection = null;
