@@ -95,6 +95,19 @@ module.exports = [
     patterns: [DATE_FNS_INDEX],
   }),
   {
+    files: ['{functions/src,scripts,benchmarks}/**'],
+    ignores: ['functions/src/core/runTransaction.js'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          property: 'runTransaction',
+          message: 'Import runTransaction from functions/src/core.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/**', 'functions/domain/**'],
     rules: {
       'no-restricted-properties': ['error', ...hermesProperties],

@@ -1,6 +1,7 @@
 import {parseArgs} from 'node:util';
 import {writeAuditEntry} from '../functions/src/core/auditLog';
 import {auth, firestore} from '../functions/src/core/firebase';
+import {runTransaction} from '../functions/src/core/runTransaction';
 import {syncClaims} from '../functions/src/core/userAccess';
 import {runOperatorScript} from './runOperatorScript';
 
@@ -15,7 +16,7 @@ async function findUserId(email) {
 }
 
 function grantAdminRole(userId) {
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(async transaction => {
     const user = await transaction.get(firestore.doc(`users/${userId}`));
     if (!user.exists) {
       throw new Error(

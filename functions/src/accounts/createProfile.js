@@ -10,6 +10,7 @@ import {requireActiveUser, requireSignIn} from '../core/authorization.js';
 import {defineCallable} from '../core/defineCallable.js';
 import {auth, firestore} from '../core/firebase.js';
 import {createRefusal} from '../core/refusal.js';
+import {runTransaction} from '../core/runTransaction.js';
 import {syncClaims} from '../core/userAccess.js';
 
 const schema = z.strictObject({
@@ -40,7 +41,7 @@ export async function handleCreateProfile({caller, input, now}) {
   const {displayName, countryCode, language} = input;
   const userReference = firestore.doc(`users/${caller.id}`);
 
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const snapshot = await transaction.get(userReference);
     if (snapshot.exists) {
       return;

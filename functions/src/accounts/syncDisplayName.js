@@ -2,11 +2,12 @@ import {normalizeSearchText} from '@tidypin/domain';
 import {onDocumentUpdated} from 'firebase-functions/firestore';
 import {firestore} from '../core/firebase.js';
 import {DEFAULT_OPTIONS} from '../core/options.js';
+import {runTransaction} from '../core/runTransaction.js';
 import {queryUserEntries} from '../rankings/queryUserEntries.js';
 
 // Events repeat and arrive out of order, so this copies the current name, not the event's.
 function copyDisplayName(userId) {
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(async transaction => {
     const user = await transaction.get(firestore.doc(`users/${userId}`));
     if (!user.exists) {
       return;

@@ -1,5 +1,6 @@
 import {firestore} from '../core/firebase.js';
 import {iteratePages} from '../core/iteratePages.js';
+import {runTransaction} from '../core/runTransaction.js';
 
 const PAGE_SIZE = 500;
 
@@ -12,7 +13,7 @@ export async function deleteMatches(query) {
 }
 
 function writeChunk(references, write) {
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(async transaction => {
     for (const snapshot of await transaction.getAll(...references)) {
       if (snapshot.exists) {
         write(transaction, snapshot);

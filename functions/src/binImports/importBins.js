@@ -8,8 +8,8 @@ import {
 } from '@tidypin/domain';
 import {z} from 'zod';
 import {defineCallable} from '../core/defineCallable.js';
-import {firestore} from '../core/firebase.js';
 import {createRefusal} from '../core/refusal.js';
+import {runTransaction} from '../core/runTransaction.js';
 import {latitudeSchema, longitudeSchema} from '../core/schemas.js';
 import {requireVerifiedMember} from '../organisations/requireVerifiedMember.js';
 import {readActiveCategories} from './readActiveCategories.js';
@@ -72,7 +72,7 @@ async function handleImportBins({caller, input, now}) {
   const {orgId} = caller;
   await checkBins(bins, caller.organisation.territoryBBox);
 
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(async transaction => {
     const importReference = getImportReference(orgId, importId);
     const snapshot = await transaction.get(importReference);
     const binImport = snapshot.data() ?? {

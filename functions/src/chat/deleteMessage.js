@@ -1,5 +1,6 @@
 import {getOtherMemberId} from '@tidypin/domain';
 import {firestore} from '../core/firebase.js';
+import {runTransaction} from '../core/runTransaction.js';
 
 /** The recipient's unread messages are the sender's latest ones. */
 async function readUnreadCountsWithout(transaction, conversation, message) {
@@ -41,7 +42,7 @@ async function removeFromConversation(transaction, conversation, message) {
  */
 export async function deleteMessage({conversationId, messageId, addWrites}) {
   const reference = firestore.doc(`conversations/${conversationId}`);
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const [conversation, message] = await transaction.getAll(
       reference,
       reference.collection('messages').doc(messageId),

@@ -4,6 +4,7 @@ import {z} from 'zod';
 import {checkDailyQuota} from '../core/dailyQuota.js';
 import {defineCallable} from '../core/defineCallable.js';
 import {firestore} from '../core/firebase.js';
+import {runTransaction} from '../core/runTransaction.js';
 import {getTargetPath} from './getTargetPath.js';
 import {readTargetFields} from './readTargetFields.js';
 import {createTargetSchema} from './targetSchema.js';
@@ -28,7 +29,7 @@ export async function handleFlagAbuse({caller, input, now}) {
   const targetPath = getTargetPath(input);
   const reference = getFlagReference(caller.id, targetPath);
 
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const flag = await transaction.get(reference);
     if (flag.get('status') === 'open') {
       return;

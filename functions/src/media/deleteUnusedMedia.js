@@ -3,6 +3,7 @@ import {onSchedule} from 'firebase-functions/scheduler';
 import {firestore} from '../core/firebase.js';
 import {iteratePages} from '../core/iteratePages.js';
 import {DEFAULT_OPTIONS} from '../core/options.js';
+import {runTransaction} from '../core/runTransaction.js';
 import {deleteMediaByKey} from './mediaRecords.js';
 
 const UNUSED_MEDIA_LIFETIME_MS = DAY_MS;
@@ -10,7 +11,7 @@ const PAGE_SIZE = 50;
 
 function deleteIfUnused(reference) {
   // A report can claim the upload between the query and this transaction.
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(async transaction => {
     const snapshot = await transaction.get(reference);
     if (snapshot.get('usedBy') === null) {
       deleteMediaByKey(transaction, reference.id);

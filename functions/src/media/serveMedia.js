@@ -2,8 +2,9 @@ import {isMediaKey} from '@tidypin/domain';
 import {z} from 'zod';
 import {requireActiveUser} from '../core/authorization.js';
 import {defineHttpFunction} from '../core/defineHttpFunction.js';
-import {auth, firestore} from '../core/firebase.js';
+import {auth} from '../core/firebase.js';
 import {createFieldRefusal, createRefusal} from '../core/refusal.js';
+import {runTransaction} from '../core/runTransaction.js';
 import {parseInput} from '../core/schemas.js';
 import {encodePhoto} from './encodePhoto.js';
 import {
@@ -67,7 +68,7 @@ async function uploadPhoto(request, response) {
 async function deletePhoto(request, response) {
   const caller = await authorizeRequest(request);
   const key = parseKey(request);
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const snapshot = await transaction.get(getMediaReference(key));
     if (snapshot.exists) {
       assertOwnUnusedMedia(snapshot, caller.id);

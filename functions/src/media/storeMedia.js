@@ -2,6 +2,7 @@ import {MAX_UPLOADS_PER_DAY} from '@tidypin/domain';
 import {checkDailyQuota} from '../core/dailyQuota.js';
 import {firestore} from '../core/firebase.js';
 import {createRefusal} from '../core/refusal.js';
+import {runTransaction} from '../core/runTransaction.js';
 import {createMedia, getMediaReference, getMediaUrl} from './mediaRecords.js';
 
 const UPLOAD_QUOTA = {
@@ -12,7 +13,7 @@ const UPLOAD_QUOTA = {
 
 /** Stores the result of encodePhoto and returns its URL. A replay keeps the first bytes. */
 export async function storeMedia({key, variants, uploaderId, now}) {
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const [snapshot, uploader] = await transaction.getAll(
       getMediaReference(key),
       firestore.doc(`users/${uploaderId}`),

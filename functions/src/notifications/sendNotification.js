@@ -1,6 +1,7 @@
 import {DAY_MS, getNotificationId} from '@tidypin/domain';
 import {FieldValue} from 'firebase-admin/firestore';
 import {firestore} from '../core/firebase.js';
+import {runTransaction} from '../core/runTransaction.js';
 
 const LIFETIME_MS = 30 * DAY_MS;
 // A trigger can repeat after later events for the same target.
@@ -24,7 +25,7 @@ export async function sendNotification({
     .collection('notifications')
     .doc(getNotificationId({type, targetId}));
 
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const [notification, user, actor] = await transaction.getAll(
       reference,
       userReference,

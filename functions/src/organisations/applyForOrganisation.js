@@ -9,6 +9,7 @@ import {
 import {z} from 'zod';
 import {defineCallable} from '../core/defineCallable.js';
 import {firestore} from '../core/firebase.js';
+import {runTransaction} from '../core/runTransaction.js';
 import {syncClaims} from '../core/userAccess.js';
 import {createAlreadyMemberRefusal, writeMembership} from './membership.js';
 import {getTerritoryFields, territorySchema} from './territory.js';
@@ -48,7 +49,7 @@ export async function handleApplyForOrganisation({caller, input, now}) {
     applicantId: caller.id,
   };
 
-  const orgId = await firestore.runTransaction(async transaction => {
+  const orgId = await runTransaction(async transaction => {
     const user = await transaction.get(firestore.doc(`users/${caller.id}`));
     if (!user.get('orgId')) {
       const reference = firestore.collection('organisations').doc();

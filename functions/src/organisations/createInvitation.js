@@ -6,6 +6,7 @@ import {
 import {defineCallable} from '../core/defineCallable.js';
 import {firestore} from '../core/firebase.js';
 import {createRefusal} from '../core/refusal.js';
+import {runTransaction} from '../core/runTransaction.js';
 import {
   generateInvitationCode,
   isInvitationOpen,
@@ -17,7 +18,7 @@ export function handleCreateInvitation({caller, now}) {
   const code = generateInvitationCode();
   const expiresAt = new Date(now.getTime() + INVITATION_LIFETIME_DAYS * DAY_MS);
 
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(async transaction => {
     const {docs, size} = await transaction.get(queryInvitations(caller.id));
     const expiredInvitations = docs.filter(
       invitation => !isInvitationOpen(invitation, now),

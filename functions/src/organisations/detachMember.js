@@ -1,5 +1,6 @@
 import {isApplication} from '@tidypin/domain';
 import {firestore} from '../core/firebase.js';
+import {runTransaction} from '../core/runTransaction.js';
 import {syncClaims} from '../core/userAccess.js';
 import {queryInvitations} from './invitations.js';
 import {queryMembers, writeMembership} from './membership.js';
@@ -49,7 +50,7 @@ async function transferOrganisation(transaction, organisation, now) {
  * longest-standing member. Idempotent, and works after the user document has been deleted.
  */
 export async function detachMember({userId, now}) {
-  const hasProfile = await firestore.runTransaction(async transaction => {
+  const hasProfile = await runTransaction(async transaction => {
     const user = await transaction.get(firestore.doc(`users/${userId}`));
     const invitations = await transaction.get(queryInvitations(userId));
     const organisations = await transaction.get(

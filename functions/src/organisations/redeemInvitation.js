@@ -2,6 +2,7 @@ import {MAX_MEMBER_COUNT} from '@tidypin/domain';
 import {defineCallable} from '../core/defineCallable.js';
 import {firestore} from '../core/firebase.js';
 import {createRefusal} from '../core/refusal.js';
+import {runTransaction} from '../core/runTransaction.js';
 import {syncClaims} from '../core/userAccess.js';
 import {invitationInputSchema, isInvitationOpen} from './invitations.js';
 import {
@@ -39,7 +40,7 @@ async function assertBelowMemberLimit(transaction, orgId) {
 }
 
 export async function handleRedeemInvitation({caller, input: {code}, now}) {
-  const orgId = await firestore.runTransaction(async transaction => {
+  const orgId = await runTransaction(async transaction => {
     const user = await transaction.get(firestore.doc(`users/${caller.id}`));
     if (user.get('orgInvitationCode') === code) {
       return user.get('orgId');

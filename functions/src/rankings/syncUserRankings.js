@@ -1,4 +1,5 @@
 import {firestore} from '../core/firebase.js';
+import {runTransaction} from '../core/runTransaction.js';
 import {getRankingCounts, sumCounts} from '../statistics/counts.js';
 import {queryUserEntries} from './queryUserEntries.js';
 
@@ -15,7 +16,7 @@ async function readPointsByPath(userId) {
  * left with none. Idempotent; call it after isSuspended changes.
  */
 export async function syncUserRankings(userId) {
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     // Each change of points also writes the user document, so its lock covers the queries.
     const user = await transaction.get(firestore.doc(`users/${userId}`));
     const entries = await queryUserEntries(userId).get();

@@ -6,8 +6,8 @@ import {
 import {Timestamp} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {defineCallable} from '../core/defineCallable.js';
-import {firestore} from '../core/firebase.js';
 import {createRefusal} from '../core/refusal.js';
+import {runTransaction} from '../core/runTransaction.js';
 import {
   documentIdSchema,
   latitudeSchema,
@@ -64,7 +64,7 @@ function verifyCleanPhoto(transaction, {url, cleanerId, isReporter}) {
 
 export function handleMarkReportCleaned({caller, input, now}) {
   const cleanedAt = Timestamp.fromDate(now);
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(async transaction => {
     const state = await readReportState(transaction, input.reportId);
     const {report} = state;
     assertPublished(report, input.reportId);

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {checkDailyQuota} from '../core/dailyQuota.js';
 import {defineCallable} from '../core/defineCallable.js';
-import {firestore} from '../core/firebase.js';
+import {runTransaction} from '../core/runTransaction.js';
 import {assertNotCleaned, assertReporter} from './reportAssertions.js';
 import {findContribution, readReportState} from './reportState.js';
 import {writeTombstone} from './writeTombstone.js';
@@ -15,7 +15,7 @@ const TOMBSTONE_QUOTA = {
 const schema = z.strictObject({reportId: z.guid()});
 
 export async function handleRemoveReport({caller, input: {reportId}, now}) {
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const state = await readReportState(transaction, reportId);
     if (state.report?.status === 'removed') {
       return;

@@ -1,11 +1,11 @@
-import {firestore} from '../core/firebase.js';
+import {runTransaction} from '../core/runTransaction.js';
 import {assertNotCleaned, assertPublished} from './reportAssertions.js';
 import {readReportState} from './reportState.js';
 import {writeTombstone} from './writeTombstone.js';
 
 /** Removes anyone's uncleaned report. addWrites(transaction) adds writes to the same commit. */
 export async function removeReportById({reportId, now, addWrites}) {
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const state = await readReportState(transaction, reportId);
     assertPublished(state.report, reportId);
     assertNotCleaned(state.report);

@@ -1,4 +1,4 @@
-import {firestore} from '../core/firebase.js';
+import {runTransaction} from '../core/runTransaction.js';
 import {deleteMedia} from '../media/mediaRecords.js';
 import {assertPublished} from './reportAssertions.js';
 import {getReportReference} from './reportState.js';
@@ -9,7 +9,7 @@ import {getReportReference} from './reportState.js';
  */
 export async function stripReportContent({reportId, addWrites}) {
   const reference = getReportReference(reportId);
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const report = (await transaction.get(reference)).data();
     assertPublished(report, reportId);
     transaction.update(reference, {

@@ -10,7 +10,7 @@ import {Timestamp} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {checkDailyQuota} from '../core/dailyQuota.js';
 import {defineCallable} from '../core/defineCallable.js';
-import {firestore} from '../core/firebase.js';
+import {runTransaction} from '../core/runTransaction.js';
 import {
   documentIdSchema,
   latitudeSchema,
@@ -118,7 +118,7 @@ function createResult(state, userId) {
 }
 
 export function handleSubmitReport({caller, input, now}) {
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(async transaction => {
     const state = await readReportState(transaction, input.clientId);
     if (state.report) {
       return createResult(state, caller.id);

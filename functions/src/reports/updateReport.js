@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {defineCallable} from '../core/defineCallable.js';
-import {firestore} from '../core/firebase.js';
 import {createRefusal} from '../core/refusal.js';
+import {runTransaction} from '../core/runTransaction.js';
 import {documentIdSchema} from '../core/schemas.js';
 import {
   assertNotCleaned,
@@ -24,7 +24,7 @@ const schema = z.strictObject({
 
 async function handleUpdateReport({caller, input}) {
   const {reportId} = input;
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const state = await readReportState(transaction, reportId);
     const {report} = state;
     assertPublished(report, reportId);

@@ -1,5 +1,6 @@
 import {firestore} from '../core/firebase.js';
 import {iteratePages} from '../core/iteratePages.js';
+import {runTransaction} from '../core/runTransaction.js';
 import {addCounts, getContributionCounts, getReportCounts} from './counts.js';
 
 const PAGE_SIZE = 5000;
@@ -81,7 +82,7 @@ function compareCounts(stored, expected, keys = []) {
 export async function findCounterDifferences() {
   // All reads use one past instant, so they take no locks and concurrent reports cannot skew them.
   const {readTime} = await firestore.doc('globalCounts/0').get();
-  return firestore.runTransaction(
+  return runTransaction(
     async transaction => {
       const {usersById, storedCounts} = await readStoredCounts(transaction);
       const expectedCounts = await computeExpectedCounts(

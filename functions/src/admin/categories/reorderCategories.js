@@ -3,6 +3,7 @@ import {MAX_CATEGORY_COUNT} from '@tidypin/domain';
 import {z} from 'zod';
 import {firestore} from '../../core/firebase.js';
 import {createFieldRefusal} from '../../core/refusal.js';
+import {runTransaction} from '../../core/runTransaction.js';
 import {documentIdSchema} from '../../core/schemas.js';
 import {defineAdminCallable} from '../defineAdminCallable.js';
 
@@ -13,7 +14,7 @@ const schema = z.strictObject({
 /** Categories that categoryIds omits, such as archived ones, follow in their previous order. */
 async function handleReorderCategories({input, logAction}) {
   const collection = firestore.collection('categories');
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const {docs} = await transaction.get(collection.orderBy('order'));
     const storedIds = docs.map(document => document.id);
     const unknownId = input.categoryIds.find(id => !storedIds.includes(id));

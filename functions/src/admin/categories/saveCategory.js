@@ -9,6 +9,7 @@ import {z} from 'zod';
 import {firestore} from '../../core/firebase.js';
 import {readExistingDocument} from '../../core/readExistingDocument.js';
 import {createFieldRefusal, createRefusal} from '../../core/refusal.js';
+import {runTransaction} from '../../core/runTransaction.js';
 import {documentIdSchema} from '../../core/schemas.js';
 import {defineAdminCallable} from '../defineAdminCallable.js';
 import {hasFields} from '../hasFields.js';
@@ -73,7 +74,7 @@ async function updateCategory(transaction, {categoryId, fields, logAction}) {
 
 async function handleSaveCategory({input, logAction}) {
   const {categoryId, ...fields} = input;
-  await firestore.runTransaction(transaction =>
+  await runTransaction(transaction =>
     categoryId
       ? updateCategory(transaction, {categoryId, fields, logAction})
       : createCategory(transaction, {fields, logAction}),

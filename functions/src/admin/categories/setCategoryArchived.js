@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {firestore} from '../../core/firebase.js';
 import {readExistingDocument} from '../../core/readExistingDocument.js';
 import {createRefusal} from '../../core/refusal.js';
+import {runTransaction} from '../../core/runTransaction.js';
 import {documentIdSchema} from '../../core/schemas.js';
 import {defineAdminCallable} from '../defineAdminCallable.js';
 
@@ -28,7 +29,7 @@ async function assertAnotherCategory(transaction, categoryId) {
 
 async function handleSetCategoryArchived({input, logAction}) {
   const {categoryId, isArchived} = input;
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const category = await readExistingDocument(
       transaction,
       `categories/${categoryId}`,

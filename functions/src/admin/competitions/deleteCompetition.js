@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {serializeDocument} from '../../core/documents.js';
 import {firestore} from '../../core/firebase.js';
 import {createRefusal} from '../../core/refusal.js';
+import {runTransaction} from '../../core/runTransaction.js';
 import {documentIdSchema} from '../../core/schemas.js';
 import {deleteMedia} from '../../media/mediaRecords.js';
 import {defineAdminCallable} from '../defineAdminCallable.js';
@@ -14,7 +15,7 @@ async function handleDeleteCompetition({input, now, logAction}) {
   const {competitionId} = input;
   const reference = firestore.doc(`competitions/${competitionId}`);
 
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const competition = await transaction.get(reference);
     if (!competition.exists) {
       return;

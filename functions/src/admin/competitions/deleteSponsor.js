@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {firestore} from '../../core/firebase.js';
+import {runTransaction} from '../../core/runTransaction.js';
 import {documentIdSchema} from '../../core/schemas.js';
 import {deleteMedia} from '../../media/mediaRecords.js';
 import {defineAdminCallable} from '../defineAdminCallable.js';
@@ -8,7 +9,7 @@ const schema = z.strictObject({sponsorId: documentIdSchema});
 
 async function handleDeleteSponsor({input, logAction}) {
   const reference = firestore.doc(`sponsors/${input.sponsorId}`);
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const sponsor = await transaction.get(reference);
     if (!sponsor.exists) {
       return;

@@ -7,6 +7,7 @@ import {z} from 'zod';
 import {serializeDocument} from '../../core/documents.js';
 import {firestore} from '../../core/firebase.js';
 import {createRefusal} from '../../core/refusal.js';
+import {runTransaction} from '../../core/runTransaction.js';
 import {documentIdSchema} from '../../core/schemas.js';
 import {defineAdminCallable} from '../defineAdminCallable.js';
 import {hasFields} from '../hasFields.js';
@@ -66,7 +67,7 @@ export async function handleSaveCompetition({input, now, logAction}) {
   const {competitionId, title, rules, prizes} = input;
   const reference = firestore.doc(`competitions/${competitionId}`);
 
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const snapshot = await transaction.get(reference);
     const stored = snapshot.exists ? serializeDocument(snapshot) : null;
     const schedule = resolveSchedule(input, stored, now);

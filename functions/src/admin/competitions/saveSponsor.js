@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {firestore} from '../../core/firebase.js';
 import {readExistingDocument} from '../../core/readExistingDocument.js';
 import {createRefusal} from '../../core/refusal.js';
+import {runTransaction} from '../../core/runTransaction.js';
 import {documentIdSchema} from '../../core/schemas.js';
 import {
   claimMedia,
@@ -39,7 +40,7 @@ async function handleSaveSponsor({caller, input, logAction}) {
   const {sponsorId, competitionId, name} = input;
   const reference = firestore.doc(`sponsors/${sponsorId}`);
 
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     await readExistingDocument(transaction, `competitions/${competitionId}`);
     await assertWithinSponsorLimit(transaction, input);
     const sponsor = await transaction.get(reference);

@@ -1,9 +1,9 @@
-import {firestore} from '../../core/firebase.js';
+import {runTransaction} from '../../core/runTransaction.js';
 import {queryFlags} from './queryFlags.js';
 
 /** Resolves the target's open flags. If it has any, addWrites(transaction, flags) joins the commit. */
 export async function resolveFlags({target, now, addWrites}) {
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const {docs} = await transaction.get(
       queryFlags(target).where('status', '==', 'open'),
     );

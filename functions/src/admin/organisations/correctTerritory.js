@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import {firestore} from '../../core/firebase.js';
 import {readExistingDocument} from '../../core/readExistingDocument.js';
+import {runTransaction} from '../../core/runTransaction.js';
 import {documentIdSchema} from '../../core/schemas.js';
 import {
   getTerritoryFields,
@@ -16,7 +16,7 @@ const schema = z.strictObject({
 
 async function handleCorrectTerritory({input, logAction}) {
   const {orgId, territoryBBox} = input;
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const organisation = await readExistingDocument(
       transaction,
       `organisations/${orgId}`,

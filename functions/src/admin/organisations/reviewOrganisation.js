@@ -1,8 +1,8 @@
 import {getNextStatuses, MAX_STATUS_REASON_LENGTH} from '@tidypin/domain';
 import {z} from 'zod';
-import {firestore} from '../../core/firebase.js';
 import {readExistingDocument} from '../../core/readExistingDocument.js';
 import {createRefusal} from '../../core/refusal.js';
+import {runTransaction} from '../../core/runTransaction.js';
 import {documentIdSchema} from '../../core/schemas.js';
 import {defineAdminCallable} from '../defineAdminCallable.js';
 
@@ -24,7 +24,7 @@ const schema = z.discriminatedUnion('status', [
 /** Rules and callables read `verified` on each request, so no member's claims need to change. */
 export async function handleReviewOrganisation({input, logAction}) {
   const {orgId, status, reason = null} = input;
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const organisation = await readExistingDocument(
       transaction,
       `organisations/${orgId}`,

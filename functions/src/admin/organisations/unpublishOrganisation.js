@@ -3,6 +3,7 @@ import {writeMatches} from '../../accounts/writeMatches.js';
 import {firestore} from '../../core/firebase.js';
 import {readExistingDocument} from '../../core/readExistingDocument.js';
 import {createRefusal} from '../../core/refusal.js';
+import {runTransaction} from '../../core/runTransaction.js';
 import {documentIdSchema} from '../../core/schemas.js';
 import {defineAdminCallable} from '../defineAdminCallable.js';
 
@@ -13,7 +14,7 @@ const schema = z.strictObject({orgId: documentIdSchema});
  * so the audit entry comes first and a retry continues with the remaining documents.
  */
 async function handleUnpublishOrganisation({input: {orgId}, now, logAction}) {
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const organisation = await readExistingDocument(
       transaction,
       `organisations/${orgId}`,

@@ -1,12 +1,12 @@
-import {firestore} from '../../core/firebase.js';
 import {readExistingDocument} from '../../core/readExistingDocument.js';
 import {createRefusal} from '../../core/refusal.js';
+import {runTransaction} from '../../core/runTransaction.js';
 import {syncClaims} from '../../core/userAccess.js';
 import {assertAnotherAdmin} from './assertAnotherAdmin.js';
 
 /** Grants or revokes the admin role. Throws `last-admin` if no active admin would remain. */
 export async function changeAdminRole({userId, isAdmin, logAction}) {
-  await firestore.runTransaction(async transaction => {
+  await runTransaction(async transaction => {
     const user = await readExistingDocument(transaction, `users/${userId}`);
     if ((user.get('role') === 'admin') === isAdmin) {
       return;
