@@ -2,13 +2,15 @@ import {getMemberIds, getOtherMemberId} from '@tidypin/domain';
 import {
   collection,
   doc,
+  documentId,
+  getCountFromServer,
   increment,
   limit,
   onSnapshotsInSync,
   orderBy,
   query,
-  runTransaction,
   serverTimestamp,
+  where,
   writeBatch,
 } from 'firebase/firestore';
 import {getConversationReference} from './conversations';
@@ -63,12 +65,12 @@ export async function fetchMessagesBefore(
   return {items, hasNextPage: nextCursor !== null};
 }
 
-/** Unlike getDocFromServer, a transaction's read ignores this phone's pending writes. */
-async function isStored({firestore}, reference) {
-  const snapshot = await runTransaction(firestore, transaction =>
-    transaction.get(reference),
+/** Unlike getDocFromServer, a count ignores this phone's pending writes. */
+async function isStored({parent, id}) {
+  const snapshot = await getCountFromServer(
+    query(parent, where(documentId(), '==', id)),
   );
-  return snapshot.exists();
+  return snapshot.data().count > 0;
 }
 
 function waitForListeners({firestore}) {
@@ -108,7 +110,7 @@ export async function sendMessage(
     await waitForListeners(firebase);
   } catch (error) {
     // The rules also refuse the retry of a message that has already arrived.
-    if (!(await isStored(firebase, reference))) {
+    if (!(await isStored(reference))) {
       throw error;
     }
   }
