@@ -25,6 +25,13 @@ test('a removed member with an old token cannot list them', async () => {
   await assertFails(getDocs(collection(firestore, IMPORTS_PATH)));
 });
 
+test('a new member cannot list them before their token is refreshed', async () => {
+  await signIn('camille', {orgId: 'riverside'});
+  const firestore = getFirestoreWithToken('camille', {orgId: null});
+
+  await assertFails(getDocs(collection(firestore, IMPORTS_PATH)));
+});
+
 test('a member cannot write an import record', async () => {
   const firestore = await signIn('camille', {orgId: 'riverside'});
 

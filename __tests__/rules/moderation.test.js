@@ -10,7 +10,8 @@ import {
 } from 'firebase/firestore';
 import {setUpRules} from '../support/rules';
 
-const rules = setUpRules();
+const {seedDocument, signIn, getFirestoreWithToken, getSignedOutFirestore} =
+  setUpRules();
 
 describe.each(['abuseFlags', 'auditLog'])('%s', collectionPath => {
   const documentPath = `${collectionPath}/existing`;
@@ -18,13 +19,11 @@ describe.each(['abuseFlags', 'auditLog'])('%s', collectionPath => {
     getDocs(collection(firestore, collectionPath));
 
   beforeEach(() =>
-    rules.seedDocument(documentPath, {byUserId: 'maya', targetUserId: 'maya'}),
+    seedDocument(documentPath, {byUserId: 'maya', targetUserId: 'maya'}),
   );
 
   test('an admin can list it', async () => {
-    await assertSucceeds(
-      listDocuments(await rules.signIn('ada', {role: 'admin'})),
-    );
+    await assertSucceeds(listDocuments(await signIn('ada', {role: 'admin'})));
   });
 
   test.each([
@@ -32,27 +31,35 @@ describe.each(['abuseFlags', 'auditLog'])('%s', collectionPath => {
     ['an authority', {role: 'authority', orgId: 'council'}],
     ['a suspended admin', {role: 'admin', isSuspended: true}],
   ])('%s cannot list it', async (_, fields) => {
-    await assertFails(listDocuments(await rules.signIn('maya', fields)));
+    await assertFails(listDocuments(await signIn('maya', fields)));
   });
 
   test('a signed-out client cannot list it', async () => {
-    await assertFails(listDocuments(rules.getSignedOutFirestore()));
+    await assertFails(listDocuments(getSignedOutFirestore()));
   });
 
   test('a demoted admin cannot list it with an old token', async () => {
-    await rules.signIn('ada', {role: 'citizen'});
+    await signIn('ada', {role: 'citizen'});
 
     await assertFails(
-      listDocuments(rules.getFirestoreWithToken('ada', {role: 'admin'})),
+      listDocuments(getFirestoreWithToken('ada', {role: 'admin'})),
+    );
+  });
+
+  test('a new admin cannot list it before their token is refreshed', async () => {
+    await signIn('ada', {role: 'admin'});
+
+    await assertFails(
+      listDocuments(getFirestoreWithToken('ada', {role: 'citizen'})),
     );
   });
 
   test('a user cannot read a document that names them', async () => {
-    await assertFails(getDoc(doc(await rules.signIn('maya'), documentPath)));
+    await assertFails(getDoc(doc(await signIn('maya'), documentPath)));
   });
 
   test('not even an admin can write it', async () => {
-    const firestore = await rules.signIn('ada', {role: 'admin'});
+    const firestore = await signIn('ada', {role: 'admin'});
 
     await assertFails(
       setDoc(doc(firestore, collectionPath, 'new'), {byUserId: 'ada'}),

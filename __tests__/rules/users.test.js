@@ -30,6 +30,12 @@ describe('users', () => {
     },
   );
 
+  test('not even an admin lists them', async () => {
+    const firestore = await signIn('ada', {role: 'admin'});
+
+    await assertFails(getDocs(collection(firestore, 'users')));
+  });
+
   test.each([
     {displayName: 'Maya'},
     {displayName: 'a'.repeat(30)},
@@ -63,6 +69,7 @@ describe('users', () => {
     {countryCode: 'FRA'},
     {language: 'nl'},
     {pushToken: 7},
+    {pushToken: ''},
     {'settings.notifications.message': 'yes'},
     {'settings.notifications.newsletter': true},
     {'settings.theme': 'light'},
