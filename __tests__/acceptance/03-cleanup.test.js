@@ -24,6 +24,7 @@ test("acceptance 3: cleaning another user's report within 200 m earns 2 points a
   expect(await readDocument(`reports/${report.id}`)).toMatchObject({
     status: 'cleaned',
     cleanerId: cleaner.id,
+    cleanPhotoUrl: expect.any(String),
   });
   expect(await readDocument(`users/${cleaner.id}`)).toMatchObject({
     cleanerPoints: 2,
