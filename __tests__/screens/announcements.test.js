@@ -24,7 +24,7 @@ test('announces a lost connection once, however many screens are mounted', async
   const {navigate, setDevice} = await renderApp({user, route: 'Dashboard'});
   await screen.findByLabelText('Registered · 1');
   navigate('Contributions');
-  await screen.findByText('Today');
+  await screen.findByLabelText(/^More options/);
   announce.mockClear();
 
   setDevice({isOnline: false});

@@ -1,6 +1,7 @@
 import {PROJECT_ID} from '../../dev/emulators/settings';
 import {seedCategories} from '../../functions/src/categories/seedCategories';
 import {firestore} from '../../functions/src/core/firebase';
+import {waitForStableDay} from './waitForStableDay';
 
 async function sendDelete(url) {
   const response = await fetch(url, {method: 'DELETE'});
@@ -23,8 +24,9 @@ async function deleteResource(url, retryCount = 5) {
   }
 }
 
-/** Leaves the emulators with the default categories and nothing else. */
+/** Leaves the emulators with the default categories and nothing else, on a UTC day that outlasts the test. */
 export async function resetEmulators() {
+  await waitForStableDay();
   const {FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST} = process.env;
   const projectPath = `emulator/v1/projects/${PROJECT_ID}`;
   await Promise.all([
