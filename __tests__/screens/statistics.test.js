@@ -6,7 +6,7 @@ import {resetEmulators} from '../support/emulators';
 import {renderApp} from '../support/renderApp';
 import {cleanReport, createReport} from '../support/reports';
 import {createUser} from '../support/users';
-import {waitUntil} from '../support/waitUntil';
+import {waitUntilStored} from '../support/waitUntilStored';
 
 const BERLIN = {lat: 52.52, lon: 13.405};
 const OPEN_SEA = {lat: 30, lon: -40};
@@ -56,9 +56,7 @@ describe('Dashboard', () => {
       user,
       route: 'Dashboard',
     });
-    await waitUntil(() =>
-      JSON.stringify(services.storage.getEntries()).includes('worldwide'),
-    );
+    await waitUntilStored(services, 'worldwide');
 
     setDevice({isOnline: false});
     await restartApp();

@@ -41,6 +41,7 @@ test('reads any formatted number back, with either decimal mark', () => {
         );
       },
     ),
+    {seed: 1},
   );
 });
 

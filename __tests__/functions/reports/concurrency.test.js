@@ -11,9 +11,6 @@ import {
 } from '../../support/reports';
 import {createUser} from '../../support/users';
 
-// The emulator resolves each lock conflict with a timeout of two seconds.
-jest.setTimeout(180_000);
-
 let reporter;
 
 beforeEach(async () => {

@@ -12,6 +12,7 @@ import {createChatUsers} from '../../support/createChatUsers';
 import {renderApp} from '../../support/renderApp';
 import {createReport} from '../../support/reports';
 import {spyOnListeners} from '../../support/spyOnListeners';
+import {waitUntilStored} from '../../support/waitUntilStored';
 
 let maya;
 let tomas;
@@ -104,11 +105,7 @@ test('keeps the typed text offline, where it cannot be sent', async () => {
 test('keeps the typed text across a restart', async () => {
   const {services, restartApp, navigate} = await renderConversation();
   await fillField('Message', 'Running late');
-  await waitFor(() =>
-    expect(JSON.stringify(services.storage.getEntries())).toContain(
-      'Running late',
-    ),
-  );
+  await waitUntilStored(services, 'Running late');
 
   await restartApp();
   navigate('Conversation', {userId: tomas.id});
