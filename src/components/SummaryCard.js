@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, radii, spacing} from '../theme';
+import {colors, spacing} from '../theme';
 import {joinDetails} from '../utils/joinDetails';
 import {AppText} from './AppText';
 import {ChipRow} from './Chip';
 import {Icon} from './Icon';
 import {IconTile} from './IconTile';
-import {Touchable} from './Touchable';
+import {PressableCard} from './PressableCard';
 
 /** A pressable card with an icon. `children` are its chips, and chipsText reads them aloud. */
 export function SummaryCard({
@@ -18,10 +18,9 @@ export function SummaryCard({
   children,
 }) {
   return (
-    <Touchable
+    <PressableCard
       label={joinDetails(title, chipsText, caption)}
-      onPress={() => onPress()}
-      style={styles.card}>
+      onPress={onPress}>
       <IconTile icon={icon} color={color} size={48} />
       <View style={styles.details}>
         <AppText variant="title">{title}</AppText>
@@ -33,18 +32,10 @@ export function SummaryCard({
         )}
       </View>
       <Icon name="chevron-right" size={20} color={colors.textMuted} />
-    </Touchable>
+    </PressableCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.card,
-    backgroundColor: colors.surface,
-  },
   details: {flex: 1, gap: spacing.xs},
 });

@@ -7,12 +7,12 @@ import {useSelector} from 'react-redux';
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
 import {Badge} from '../../components/Badge';
-import {Touchable} from '../../components/Touchable';
+import {PressableCard} from '../../components/PressableCard';
 import {useDisplayName} from '../../hooks/useDisplayName';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {selectUserId} from '../../store/sessionSlice';
-import {colors, radii, spacing} from '../../theme';
+import {colors, spacing} from '../../theme';
 import {joinDetails} from '../../utils/joinDetails';
 import {useConversationPreview} from './useConversationPreview';
 
@@ -33,15 +33,14 @@ export function ConversationRow({conversation}) {
   const isUnread = unreadCount > 0;
 
   return (
-    <Touchable
+    <PressableCard
       label={joinDetails(
         name,
         isUnread && t('common.menu.unreadTotal', {total: unreadCount}),
         preview.text,
         time,
       )}
-      onPress={() => navigation.navigate('Conversation', {userId: memberId})}
-      style={styles.row}>
+      onPress={() => navigation.navigate('Conversation', {userId: memberId})}>
       <Avatar name={name} size={48} />
       <View style={styles.lines}>
         <View style={!isLargeText && styles.line}>
@@ -66,19 +65,11 @@ export function ConversationRow({conversation}) {
           <Badge count={unreadCount} />
         </View>
       </View>
-    </Touchable>
+    </PressableCard>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.card,
-    backgroundColor: colors.surface,
-  },
   lines: {flex: 1, gap: 2},
   line: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   text: {flexGrow: 1, flexShrink: 1},

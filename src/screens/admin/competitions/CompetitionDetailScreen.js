@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {IconButton} from '../../../components/IconButton';
+import {MissingRecord} from '../../../components/MissingRecord';
 import {QueryView} from '../../../components/QueryView';
 import {Screen} from '../../../components/Screen';
 import {ScrollContent} from '../../../components/ScrollContent';
@@ -13,7 +14,6 @@ import {
   useGetCompetitionDetailsQuery,
 } from '../../../store/adminApi';
 import {ActionButton} from '../ActionButton';
-import {MissingRecord} from '../MissingRecord';
 import {CompetitionCard} from './CompetitionCard';
 import {SponsorList} from './SponsorList';
 import {WinnerList} from './WinnerList';

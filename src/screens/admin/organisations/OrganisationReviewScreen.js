@@ -1,11 +1,11 @@
 import {getNextStatuses} from '@tidypin/domain';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
+import {MissingRecord} from '../../../components/MissingRecord';
 import {QueryView} from '../../../components/QueryView';
 import {Screen} from '../../../components/Screen';
 import {useSubscription} from '../../../hooks/useSubscription';
 import {subscribeToOrganisation} from '../../../services/firebase/organisations';
-import {MissingRecord} from '../MissingRecord';
 import {DecisionButtons} from './DecisionButtons';
 import {OrganisationSummary} from './OrganisationSummary';
 

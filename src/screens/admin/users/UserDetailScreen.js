@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
+import {MissingRecord} from '../../../components/MissingRecord';
 import {QueryView} from '../../../components/QueryView';
 import {Screen} from '../../../components/Screen';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {useQueryState} from '../../../hooks/useQueryState';
 import {useGetUserDetailsQuery} from '../../../store/adminApi';
-import {MissingRecord} from '../MissingRecord';
 import {UserActions} from './UserActions';
 import {UserSummary} from './UserSummary';
 

@@ -4,8 +4,8 @@ import {AppText} from '../../../components/AppText';
 import {Avatar} from '../../../components/Avatar';
 import {Chip} from '../../../components/Chip';
 import {Icon} from '../../../components/Icon';
-import {Touchable} from '../../../components/Touchable';
-import {colors, radii, spacing} from '../../../theme';
+import {PressableCard} from '../../../components/PressableCard';
+import {colors, spacing} from '../../../theme';
 import {joinDetails} from '../../../utils/joinDetails';
 import {getUserChips} from './getUserChips';
 
@@ -15,10 +15,9 @@ export function UserRow({user, onPress}) {
   const [chip] = getUserChips(t, user);
 
   return (
-    <Touchable
+    <PressableCard
       label={joinDetails(user.displayName, user.email, chip?.label)}
-      onPress={() => onPress()}
-      style={styles.row}>
+      onPress={onPress}>
       <Avatar name={user.displayName} color={chip?.color} />
       <View style={styles.lines}>
         <View style={styles.nameLine}>
@@ -30,19 +29,11 @@ export function UserRow({user, onPress}) {
         </AppText>
       </View>
       <Icon name="chevron-right" size={20} color={colors.textMuted} />
-    </Touchable>
+    </PressableCard>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.card,
-    backgroundColor: colors.surface,
-  },
   lines: {flex: 1, gap: 2},
   nameLine: {
     flexDirection: 'row',

@@ -1,17 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState';
-import {colors} from '../../theme';
+import {colors} from '../theme';
+import {EmptyState} from './EmptyState';
 
-export function MissingRecord() {
+export function MissingRecord({icon = 'file-question-outline', title}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
 
   return (
     <EmptyState
-      icon="file-question-outline"
+      icon={icon}
       color={colors.textMuted}
-      title={t('errors.not-found')}
+      title={title ?? t('errors.not-found')}
       actionLabel={t('common.close')}
       onAction={navigation.goBack}
     />
