@@ -15,7 +15,7 @@ import {
 } from './fakes/emulatorFirebase';
 import {createFakeMediaStore} from './fakes/fakeMediaStore';
 import {createFakePushChannel} from './fakes/fakePushChannel';
-import {DEMO_REPORT_IDS} from './seed/demoAccounts';
+import {DEMO_REPORT_IDS} from './seed/demoIds';
 
 // 'fake' keeps photos on this phone. 'http' uploads them to serveMedia, as a release build does.
 const MEDIA_STORE_NAME = 'fake';

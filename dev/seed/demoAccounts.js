@@ -40,30 +40,3 @@ export const COMMUNITY_ACCOUNTS = {
   chloe: defineAccount('chloe', 'Chloé P.'),
   marc: defineAccount('marc', 'Marc V.'),
 };
-
-export function createReportId(serialNumber) {
-  return `00000000-0000-4000-8000-${String(serialNumber).padStart(12, '0')}`;
-}
-
-/** Reports near DEMO_POSITION that screenshots and other seeds refer to. */
-export const DEMO_REPORT_IDS = {
-  // Uncleaned plastic and glass by the neighbour, 120 m away, with three photos.
-  nearby: createReportId(1),
-  // Uncleaned hazardous waste by Amina, 160 m away.
-  hazardous: createReportId(2),
-  // Uncleaned bulky waste by Li Wei, 650 m away.
-  distant: createReportId(3),
-  // Uncleaned, by the citizen.
-  own: createReportId(4),
-  // Reported by the citizen and cleaned by the neighbour, with an after photo.
-  cleaned: createReportId(5),
-  // Uncleaned, by Marc with his name hidden.
-  anonymous: createReportId(6),
-  // A tombstone.
-  removed: createReportId(7),
-};
-
-export const DEMO_COMPETITION_IDS = {
-  active: 'demo-city-sweep',
-  ended: 'demo-riverbank-rally',
-};

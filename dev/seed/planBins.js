@@ -1,6 +1,6 @@
 import {DAY_MS} from '@tidypin/domain';
 import {DEMO_POSITION} from './demoAccounts';
-import {DEMO_BIN_IDS} from './demoOrganisationIds';
+import {DEMO_BIN_IDS} from './demoIds';
 import {offsetPosition} from './offsetPosition';
 
 const BIN_COUNT = 24;

@@ -1,6 +1,6 @@
 import {DAY_MS} from '@tidypin/domain';
-import {DEMO_POSITION, DEMO_REPORT_IDS} from './demoAccounts';
-import {DEMO_INCIDENT_IDS} from './demoOrganisationIds';
+import {DEMO_POSITION} from './demoAccounts';
+import {DEMO_INCIDENT_IDS, DEMO_REPORT_IDS} from './demoIds';
 import {offsetPosition} from './offsetPosition';
 import {planNotableReports} from './planNotableReports';
 

@@ -1,10 +1,6 @@
 import {HOUR_MS} from '@tidypin/domain';
-import {
-  COMMUNITY_ACCOUNTS,
-  DEMO_ACCOUNTS,
-  DEMO_POSITION,
-  DEMO_REPORT_IDS,
-} from './demoAccounts';
+import {COMMUNITY_ACCOUNTS, DEMO_ACCOUNTS, DEMO_POSITION} from './demoAccounts';
+import {DEMO_REPORT_IDS} from './demoIds';
 import {DEMO_SCENES} from './demoScenes';
 import {offsetPosition} from './offsetPosition';
 

@@ -1,12 +1,8 @@
 // A plan is {id, reporter, scene, position, reportedAt} and, once cleaned, {cleaner, cleanedAt}.
 import {DAY_MS} from '@tidypin/domain';
 import {createRandom} from './createRandom';
-import {
-  COMMUNITY_ACCOUNTS,
-  createReportId,
-  DEMO_ACCOUNTS,
-  DEMO_POSITION,
-} from './demoAccounts';
+import {COMMUNITY_ACCOUNTS, DEMO_ACCOUNTS, DEMO_POSITION} from './demoAccounts';
+import {createReportId} from './demoIds';
 import {DEMO_SCENES} from './demoScenes';
 import {offsetPosition} from './offsetPosition';
 
@@ -21,7 +17,7 @@ const {amina, liWei, chloe, marc, ...abroad} = COMMUNITY_ACCOUNTS;
 // An account's repetitions are its weight.
 const PARIS_CLEANERS = [neighbour, neighbour, amina, liWei, chloe, citizen];
 
-// Each row is [reporter, centre, count of recent reports, count of older reports].
+// Each row is [reporter, center, count of recent reports, count of older reports].
 const ACTIVITY = [
   [neighbour, DEMO_POSITION, 9, 2],
   [amina, DEMO_POSITION, 11, 1],
@@ -61,9 +57,9 @@ function pickTimes(random, count, startMs, endMs) {
   );
 }
 
-function planCleanup(random, {reporter, centre, reportedAt}, now) {
+function planCleanup(random, {reporter, center, reportedAt}, now) {
   const ageMs = now - reportedAt;
-  const isInParis = centre === DEMO_POSITION;
+  const isInParis = center === DEMO_POSITION;
   const isRecent = ageMs < 2 * RECENT_DAY_COUNT * DAY_MS;
   if (isRecent && random.getBoolean(isInParis ? 0.58 : 0.2)) {
     return {};
@@ -76,10 +72,10 @@ function planCleanup(random, {reporter, centre, reportedAt}, now) {
   };
 }
 
-function pickPosition(random, centre) {
+function pickPosition(random, center) {
   const maxMeters = random.pickItem([1000, 3000, 4800, 4800, 4800, 14_000]);
   return offsetPosition(
-    centre,
+    center,
     random.getNumber(maxMeters / 3, maxMeters),
     random.getNumber(0, 360),
   );
@@ -93,14 +89,14 @@ export function planReports(now) {
   const submissions = [
     ...pickCitizenTimes(random, latestMs).map(reportedAt => ({
       reporter: citizen,
-      centre: DEMO_POSITION,
+      center: DEMO_POSITION,
       reportedAt,
     })),
-    ...ACTIVITY.flatMap(([reporter, centre, recentCount, olderCount]) =>
+    ...ACTIVITY.flatMap(([reporter, center, recentCount, olderCount]) =>
       [
         ...pickTimes(random, recentCount, recentMs, latestMs),
         ...pickTimes(random, olderCount, now - 330 * DAY_MS, recentMs),
-      ].map(reportedAt => ({reporter, centre, reportedAt})),
+      ].map(reportedAt => ({reporter, center, reportedAt})),
     ),
   ];
   return submissions.map((submission, index) => ({
@@ -108,7 +104,7 @@ export function planReports(now) {
     reporter: submission.reporter,
     reportedAt: submission.reportedAt,
     scene: random.pickItem(Object.values(DEMO_SCENES)),
-    position: pickPosition(random, submission.centre),
+    position: pickPosition(random, submission.center),
     ...planCleanup(random, submission, now),
   }));
 }

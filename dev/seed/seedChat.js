@@ -1,10 +1,7 @@
 import {MINUTE_MS} from '@tidypin/domain';
 import {firestore} from '../../functions/src/core/firebase';
-import {
-  COMMUNITY_ACCOUNTS,
-  DEMO_ACCOUNTS,
-  DEMO_REPORT_IDS,
-} from './demoAccounts';
+import {COMMUNITY_ACCOUNTS, DEMO_ACCOUNTS} from './demoAccounts';
+import {DEMO_REPORT_IDS} from './demoIds';
 import {storeMessage} from './storeMessage';
 
 const REPLY_DELAY_MS = 2 * MINUTE_MS;

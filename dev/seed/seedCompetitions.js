@@ -3,7 +3,8 @@ import sharp from 'sharp';
 import {firestore} from '../../functions/src/core/firebase';
 import {encodePhoto} from '../../functions/src/media/encodePhoto';
 import {claimMedia} from '../../functions/src/media/mediaRecords';
-import {DEMO_ACCOUNTS, DEMO_COMPETITION_IDS} from './demoAccounts';
+import {DEMO_ACCOUNTS} from './demoAccounts';
+import {DEMO_COMPETITION_IDS} from './demoIds';
 import {seedMedia} from './seedMedia';
 
 const RULES =

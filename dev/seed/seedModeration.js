@@ -6,11 +6,8 @@ import {handleReviewOrganisation} from '../../functions/src/admin/organisations/
 import {setSuspension} from '../../functions/src/admin/users/setSuspension';
 import {handleFlagAbuse} from '../../functions/src/flags/flagAbuse';
 import {handleApplyForOrganisation} from '../../functions/src/organisations/applyForOrganisation';
-import {
-  COMMUNITY_ACCOUNTS,
-  DEMO_ACCOUNTS,
-  DEMO_REPORT_IDS,
-} from './demoAccounts';
+import {COMMUNITY_ACCOUNTS, DEMO_ACCOUNTS} from './demoAccounts';
+import {DEMO_REPORT_IDS} from './demoIds';
 import {storeMessage} from './storeMessage';
 
 const {amina, chloe, giulia, ines, jonas, marc, rafael} = COMMUNITY_ACCOUNTS;

@@ -2,7 +2,8 @@ import {encodePhoto} from '../../functions/src/media/encodePhoto';
 import {handleMarkReportCleaned} from '../../functions/src/reports/markReportCleaned';
 import {handleRemoveReport} from '../../functions/src/reports/removeReport';
 import {handleSubmitReport} from '../../functions/src/reports/submitReport';
-import {DEMO_ACCOUNTS, DEMO_REPORT_IDS} from './demoAccounts';
+import {DEMO_ACCOUNTS} from './demoAccounts';
+import {DEMO_REPORT_IDS} from './demoIds';
 import {drawPhoto} from './photos/drawPhoto';
 import {planNotableReports} from './planNotableReports';
 import {planReports} from './planReports';
@@ -10,10 +11,10 @@ import {seedMedia} from './seedMedia';
 
 const variantsCache = new Map();
 
-async function uploadPhoto(uploader, picture, now) {
-  const cacheKey = JSON.stringify(picture);
+async function uploadPhoto(uploader, photoOptions, now) {
+  const cacheKey = JSON.stringify(photoOptions);
   if (!variantsCache.has(cacheKey)) {
-    variantsCache.set(cacheKey, drawPhoto(picture).then(encodePhoto));
+    variantsCache.set(cacheKey, drawPhoto(photoOptions).then(encodePhoto));
   }
   return seedMedia({
     variants: await variantsCache.get(cacheKey),
@@ -27,8 +28,8 @@ async function submitReport(plan) {
   const photoUrls = [];
   for (let index = 0; index < photoCount; index++) {
     const shapeNames = scene.shapeNames.slice(index);
-    const picture = {ground: scene.ground, shapeNames};
-    photoUrls.push(await uploadPhoto(reporter, picture, reportedAt));
+    const photoOptions = {ground: scene.ground, shapeNames};
+    photoUrls.push(await uploadPhoto(reporter, photoOptions, reportedAt));
   }
   await handleSubmitReport({
     caller: reporter,
@@ -46,11 +47,11 @@ async function submitReport(plan) {
 
 async function cleanReport(plan) {
   const {cleaner, cleanedAt} = plan;
-  const picture = {ground: plan.scene.ground, shapeNames: []};
+  const photoOptions = {ground: plan.scene.ground, shapeNames: []};
   const cleanPhotoUrl =
     cleaner === plan.reporter
       ? null
-      : await uploadPhoto(cleaner, picture, cleanedAt);
+      : await uploadPhoto(cleaner, photoOptions, cleanedAt);
   await handleMarkReportCleaned({
     caller: cleaner,
     input: {reportId: plan.id, cleanPhotoUrl, ...plan.position},

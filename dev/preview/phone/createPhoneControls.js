@@ -3,7 +3,7 @@ import {createI18n} from '../../../src/i18n/createI18n';
 import {navigationRef} from '../../../src/navigation/navigationRef';
 import {applyDeviceState} from '../../fakes/deviceState';
 import {isMenuMounted, openRoute} from '../../openRoute';
-import {DEMO_REPORT_IDS} from '../../seed/demoAccounts';
+import {DEMO_REPORT_IDS} from '../../seed/demoIds';
 
 const TEST_PUSH_MESSAGE = {
   type: 'reportCleaned',

@@ -1,10 +1,6 @@
 import {firestore} from '../../../functions/src/core/firebase';
-import {
-  COMMUNITY_ACCOUNTS,
-  DEMO_ACCOUNTS,
-  DEMO_COMPETITION_IDS,
-  DEMO_REPORT_IDS,
-} from '../../seed/demoAccounts';
+import {COMMUNITY_ACCOUNTS, DEMO_ACCOUNTS} from '../../seed/demoAccounts';
+import {DEMO_COMPETITION_IDS, DEMO_REPORT_IDS} from '../../seed/demoIds';
 import {defineQueryStates} from '../defineQueryStates';
 import {replaceCollections} from '../replaceCollections';
 

@@ -4,11 +4,8 @@ import {createUser} from '../../../__tests__/support/users';
 import {firestore} from '../../../functions/src/core/firebase';
 import {sendNotification} from '../../../functions/src/notifications/sendNotification';
 import {PREVIEW_SETTINGS_KEY} from '../../preview/previewSettings';
-import {
-  COMMUNITY_ACCOUNTS,
-  DEMO_ACCOUNTS,
-  DEMO_REPORT_IDS,
-} from '../../seed/demoAccounts';
+import {COMMUNITY_ACCOUNTS, DEMO_ACCOUNTS} from '../../seed/demoAccounts';
+import {DEMO_REPORT_IDS} from '../../seed/demoIds';
 import {denyAccess} from '../denyAccess';
 
 const {citizen, neighbour, newcomer, authority} = DEMO_ACCOUNTS;

@@ -1,10 +1,10 @@
 import {firestore} from '../../../functions/src/core/firebase';
+import {DEMO_ACCOUNTS, DEMO_POSITION} from '../../seed/demoAccounts';
 import {
-  DEMO_ACCOUNTS,
-  DEMO_POSITION,
+  DEMO_BIN_IDS,
+  DEMO_INCIDENT_IDS,
   DEMO_REPORT_IDS,
-} from '../../seed/demoAccounts';
-import {DEMO_BIN_IDS, DEMO_INCIDENT_IDS} from '../../seed/demoOrganisationIds';
+} from '../../seed/demoIds';
 import {defineQueryStates} from '../defineQueryStates';
 import {enqueueReport, REPORT_COMMENT} from '../reportSteps';
 

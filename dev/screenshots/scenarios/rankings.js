@@ -4,11 +4,8 @@ import {
   getDayId,
   getMonthPeriodId,
 } from '@tidypin/domain';
-import {
-  COMMUNITY_ACCOUNTS,
-  DEMO_ACCOUNTS,
-  DEMO_COMPETITION_IDS,
-} from '../../seed/demoAccounts';
+import {COMMUNITY_ACCOUNTS, DEMO_ACCOUNTS} from '../../seed/demoAccounts';
+import {DEMO_COMPETITION_IDS} from '../../seed/demoIds';
 import {defineQueryStates} from '../defineQueryStates';
 import {replaceCollections} from '../replaceCollections';
 

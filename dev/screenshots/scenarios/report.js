@@ -1,5 +1,6 @@
 import {readDocument} from '../../../__tests__/support/emulators';
-import {DEMO_ACCOUNTS, DEMO_REPORT_IDS} from '../../seed/demoAccounts';
+import {DEMO_ACCOUNTS} from '../../seed/demoAccounts';
+import {DEMO_REPORT_IDS} from '../../seed/demoIds';
 import {replaceCollections} from '../replaceCollections';
 import {
   cleanAsOtherUser,
