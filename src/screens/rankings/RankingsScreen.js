@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
@@ -48,39 +48,38 @@ export function RankingsScreen() {
         style={styles.periods}
       />
       <QueryView query={query} skeletonShape="rows">
-        {ranking =>
-          ranking.entries.length > 0 ? (
-            <RankingList
-              key={`${rankingType}-${period}`}
-              ranking={ranking}
-              rankingType={rankingType}
-              header={banners}
-              onRefresh={query.refetch}
-            />
-          ) : (
-            <>
-              {banners}
-              <EmptyRanking
+        {ranking => (
+          <View style={styles.content}>
+            {ranking.entries.length > 0 ? (
+              <RankingList
+                key={`${rankingType}-${period}`}
+                ranking={ranking}
                 rankingType={rankingType}
-                isCompetitionMissing={isCompetitionMissing}
-                upcomingCompetition={
-                  isCompetitionMissing && bannerCompetitions[0]
-                }
-                onShowMonth={() => setChosenPeriod('month')}
+                header={banners}
                 onRefresh={query.refetch}
               />
-            </>
-          )
-        }
+            ) : (
+              <>
+                {banners}
+                <EmptyRanking
+                  rankingType={rankingType}
+                  isCompetitionMissing={isCompetitionMissing}
+                  upcomingCompetition={
+                    isCompetitionMissing && bannerCompetitions[0]
+                  }
+                  onShowMonth={() => setChosenPeriod('month')}
+                  onRefresh={query.refetch}
+                />
+              </>
+            )}
+          </View>
+        )}
       </QueryView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  periods: {
-    marginTop: spacing.md,
-    marginBottom: spacing.sm,
-    marginHorizontal: spacing.lg,
-  },
+  periods: {marginTop: spacing.md, marginHorizontal: spacing.lg},
+  content: {flex: 1, marginTop: spacing.sm},
 });
