@@ -9,6 +9,7 @@ import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useWrappableEmail} from '../../hooks/useWrappableEmail';
 import {useCreateProfileMutation} from '../../store/accountsApi';
 import {selectEmail, selectPendingProfile} from '../../store/sessionSlice';
 import {colors} from '../../theme';
@@ -17,7 +18,7 @@ import {useProfileDefaults} from './useProfileDefaults';
 
 export function CompleteProfileForm({onSignOut}) {
   const {t, i18n} = useTranslation();
-  const email = useSelector(selectEmail);
+  const email = useWrappableEmail(useSelector(selectEmail));
   const pendingProfile = useSelector(selectPendingProfile);
   const profileDefaults = useProfileDefaults();
   const {control, handleSubmit} = useForm({

@@ -7,6 +7,7 @@ import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useWrappableEmail} from '../../hooks/useWrappableEmail';
 import {useSendPasswordResetMutation} from '../../store/accountsApi';
 import {colors} from '../../theme';
 import {EmailField} from './EmailField';
@@ -17,6 +18,7 @@ export function ResetPasswordScreen({navigation, route}) {
     defaultValues: {email: route.params?.email ?? ''},
   });
   const [recipientEmail, setRecipientEmail] = useState(null);
+  const recipientText = useWrappableEmail(recipientEmail);
   const [sendPasswordReset] = useSendPasswordResetMutation();
   const action = useAsyncAction(async ({email}) => {
     await sendPasswordReset({email, language: i18n.language}).unwrap();
@@ -30,7 +32,7 @@ export function ResetPasswordScreen({navigation, route}) {
         <EmptyState
           icon="email-check-outline"
           title={t('auth.reset.sentTitle')}
-          message={t('auth.reset.sentMessage', {email: recipientEmail})}
+          message={t('auth.reset.sentMessage', {email: recipientText})}
           actionLabel={t('auth.reset.backToSignIn')}
           onAction={navigation.goBack}
         />

@@ -5,12 +5,14 @@ import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {useServices} from '../../hooks/useServices';
 import {useSnackbar} from '../../hooks/useSnackbar';
+import {useWrappableEmail} from '../../hooks/useWrappableEmail';
 
 export function AboutSection() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const {appVersion, operatorName, operatorEmail} = useServices().config;
+  const emailText = useWrappableEmail(operatorEmail);
 
   function openDocument(documentName) {
     navigation.navigate('LegalDocument', {documentName});
@@ -39,7 +41,7 @@ export function AboutSection() {
       <ListRow
         icon="email-outline"
         title={t('settings.contact', {name: operatorName})}
-        description={operatorEmail}
+        description={emailText}
         onPress={openMailApp}
       />
       <ListRow

@@ -4,11 +4,12 @@ import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
 import {Card} from '../../components/Card';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
+import {useWrappableEmail} from '../../hooks/useWrappableEmail';
 import {selectEmail} from '../../store/sessionSlice';
 import {colors} from '../../theme';
 
 export function AccountSummary({displayName}) {
-  const email = useSelector(selectEmail);
+  const email = useWrappableEmail(useSelector(selectEmail));
   const isLargeText = useIsLargeText();
 
   return (

@@ -14,6 +14,7 @@ import {ScrollContent} from '../../../components/ScrollContent';
 import {TerritoryMap} from '../../../components/TerritoryMap';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useServices} from '../../../hooks/useServices';
+import {useWrappableEmail} from '../../../hooks/useWrappableEmail';
 import {colors, radii, spacing} from '../../../theme';
 import {LeaveButton} from '../members/LeaveButton';
 
@@ -54,6 +55,7 @@ export function ApplicationSummary({organisation}) {
   const navigation = useNavigation();
   const {formatDate} = useFormatters();
   const {status, statusReason, type, contact, createdAt} = organisation;
+  const contactText = useWrappableEmail(contact);
 
   return (
     <ScrollContent>
@@ -77,7 +79,7 @@ export function ApplicationSummary({organisation}) {
         {contact && (
           <ListRow
             icon="card-account-mail-outline"
-            title={contact}
+            title={contactText}
             description={t('organisation.application.contact')}
           />
         )}
