@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {DAY_MS, getGeohash} from '@tidypin/domain';
 import {DEMO_POSITION} from '../../dev/seed/demoAccounts';
-import {getGeohashPrefixes} from '../../functions/src/organisations/geohashPrefixes';
+import {getGeohashCells} from '../../functions/src/organisations/geohashPrefixes';
 import {writeDocuments} from './writeDocuments';
 
 const CATEGORY_IDS = [
@@ -38,7 +38,7 @@ export function buildReport(overrides) {
   return {
     ...report,
     geohash: getGeohash(report),
-    geohashPrefixes: getGeohashPrefixes(report),
+    geohashCells: getGeohashCells(report),
   };
 }
 

@@ -20,6 +20,11 @@ test.each([
     [177, -19, -178, -16],
     [176, -19.5, 183, -15.5],
   ],
+  [
+    'six cells across the antimeridian',
+    [172, -23, -172, -12],
+    [170, -24, 190, -11],
+  ],
   ['a box around 0, 0', [-1, -1, 1, 1], [-1.3, -1.3, 1.3, 1.3]],
   ['half the world', [-100, -60, 100, 60], [-130, -80, 130, 80]],
 ])('equals brute force for %s', async (_, territoryBBox, reportBox) => {
@@ -64,6 +69,20 @@ test('includes the whole of the first and last days', async () => {
   const stats = await member.call('getTerritoryStats', DATE_RANGE);
 
   expect(stats.registeredCount).toBe(2);
+});
+
+test('counts a submitted report once in the totals and once in each category', async () => {
+  const member = await createOrganisationMember();
+  await createReport(member, {
+    categoryIds: ['glass', 'paper'],
+    now: new Date('2026-06-01'),
+  });
+  const counts = {registeredCount: 1, cleanedCount: 0, uncleanedCount: 1};
+
+  expect(await member.call('getTerritoryStats', DATE_RANGE)).toEqual({
+    ...counts,
+    countsByCategory: {glass: counts, paper: counts},
+  });
 });
 
 test('counts a removed report nowhere', async () => {

@@ -2,15 +2,27 @@ import {getGeohash} from '@tidypin/domain';
 
 // A cell of 5 characters is about 5 km wide.
 const MAX_PREFIX_LENGTH = 5;
+// A query allows 100 filters and orderings. Across the antimeridian, each cell takes up to 16.
 const MAX_COVER_CELL_COUNT = 6;
 const BITS_PER_CHARACTER = 5;
-const GEOHASH_ALPHABET = '0123456789bcdefghjkmnpqrstuvwxyz';
 
 /** Returns every prefix that getCoveringPrefixes can return for a box that holds `position`. */
 export function getGeohashPrefixes(position) {
   const geohash = getGeohash(position);
   return Array.from({length: MAX_PREFIX_LENGTH + 1}, (_, length) =>
     geohash.slice(0, length),
+  );
+}
+
+/** Returns the key of `prefix` in a report's geohashCells. */
+export function getCellKey(prefix) {
+  return `length${prefix.length}`;
+}
+
+/** Returns a report's geohashCells. It is a map because a query's one array filter is for categoryIds. */
+export function getGeohashCells(position) {
+  return Object.fromEntries(
+    getGeohashPrefixes(position).map(prefix => [getCellKey(prefix), prefix]),
   );
 }
 
@@ -25,7 +37,7 @@ function getCellCenters([min, max], limit, bitCount) {
   ).filter(center => Math.abs(center) < limit);
 }
 
-/** Returns at most 6 geohash prefixes whose cells cover the box. The prefix '' covers the world. */
+/** Returns at most 6 geohash prefixes of equal length whose cells cover the box. The prefix '' covers the world. */
 export function getCoveringPrefixes([minLon, minLat, maxLon, maxLat]) {
   const lonRanges =
     minLon <= maxLon
@@ -47,26 +59,4 @@ export function getCoveringPrefixes([minLon, minLat, maxLon, maxLat]) {
     }
   }
   return [''];
-}
-
-function areConsecutive(firstPrefix, secondPrefix) {
-  return (
-    firstPrefix.slice(0, -1) === secondPrefix.slice(0, -1) &&
-    GEOHASH_ALPHABET.includes(firstPrefix.at(-1) + secondPrefix.at(-1))
-  );
-}
-
-/** Returns the covering cells as geohash ranges `[start, end)`; consecutive cells share a range. */
-export function getCoveringRanges(box) {
-  const runs = [];
-  for (const prefix of getCoveringPrefixes(box).sort()) {
-    const run = runs.at(-1);
-    if (run && areConsecutive(run.at(-1), prefix)) {
-      run.push(prefix);
-    } else {
-      runs.push([prefix]);
-    }
-  }
-  // A tilde sorts after every geohash character.
-  return runs.map(run => [run[0], `${run.at(-1)}~`]);
 }

@@ -12,7 +12,7 @@ import {
   longitudeSchema,
   timestampSchema,
 } from '../core/schemas.js';
-import {getCoveringPrefixes, getCoveringRanges} from './geohashPrefixes.js';
+import {getCellKey, getCoveringPrefixes} from './geohashPrefixes.js';
 
 export const reportCursorSchema = z
   .strictObject({
@@ -38,22 +38,12 @@ function queryReportsInBox([minLon, minLat, maxLon, maxLat]) {
     );
 }
 
-/** Returns one query that can be ordered by time. */
 export function queryTerritoryReports(territoryBBox) {
+  const prefixes = getCoveringPrefixes(territoryBBox);
   return queryReportsInBox(territoryBBox).where(
-    'geohashPrefixes',
-    'array-contains-any',
-    getCoveringPrefixes(territoryBBox),
-  );
-}
-
-/** Returns disjoint queries that can filter by categoryIds; a query allows only one array filter. */
-export function queryTerritoryRanges(territoryBBox) {
-  return getCoveringRanges(territoryBBox).map(([start, end]) =>
-    queryReportsInBox(territoryBBox)
-      .where('geohash', '>=', start)
-      .where('geohash', '<', end)
-      .orderBy('geohash'),
+    `geohashCells.${getCellKey(prefixes[0])}`,
+    'in',
+    prefixes,
   );
 }
 

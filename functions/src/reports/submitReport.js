@@ -19,7 +19,7 @@ import {
 } from '../core/schemas.js';
 import {claimMedia, verifyMediaUrl} from '../media/mediaRecords.js';
 import {mediaUrlSchema} from '../media/mediaUrlSchema.js';
-import {getGeohashPrefixes} from '../organisations/geohashPrefixes.js';
+import {getGeohashCells} from '../organisations/geohashPrefixes.js';
 import {readPeriodIds} from '../rankings/periods.js';
 import {createContribution} from './createContribution.js';
 import {findCountryCode} from './findCountryCode.js';
@@ -85,7 +85,7 @@ async function createReportState({caller, input, photoUrls, now}) {
     lat,
     lon,
     geohash: getGeohash(input),
-    geohashPrefixes: getGeohashPrefixes(input),
+    geohashCells: getGeohashCells(input),
     countryCode,
     status: 'uncleaned',
     cleanerId: null,
