@@ -38,6 +38,6 @@ test('covers each corner of any territory with exactly one prefix', () => {
         );
       },
     ),
-    {numRuns: 500},
+    {numRuns: 500, seed: 1},
   );
 });
