@@ -41,3 +41,13 @@ test('the leader of a ranking is a row whose name scales to 200%', async () => {
   );
   expect(screen.queryByText('2 points')).not.toBeOnTheScreen();
 });
+
+test('an e-mail address can wrap before "@" and "."', async () => {
+  const [localPart] = user.email.split('@');
+
+  await renderApp({user, route: 'Settings'});
+
+  expect(
+    await screen.findByText(`${localPart}\u200B@example\u200B.org`),
+  ).toBeOnTheScreen();
+});
