@@ -5,13 +5,16 @@ import {Touchable} from './Touchable';
 /** A list card that lays its children out in a row. */
 export function PressableCard({label, onPress, children}) {
   return (
-    <Touchable label={label} onPress={() => onPress()} style={styles.card}>
+    <Touchable
+      label={label}
+      onPress={() => onPress()}
+      style={rowCardStyles.card}>
       {children}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+export const rowCardStyles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from '../theme';
+import {rowCardStyles} from './PressableCard';
 
 const ITEM_OPACITIES = [1, 0.85, 0.7, 0.55, 0.4, 0.25];
 
@@ -21,7 +22,7 @@ export function Skeleton({shape = 'rows'}) {
         <View
           key={opacity}
           style={[
-            styles.item,
+            rowCardStyles.card,
             {opacity},
             shape === 'bubbles' &&
               (index % 2 === 0 ? styles.receivedBubble : styles.sentBubble),
@@ -51,14 +52,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
     overflow: 'hidden',
-  },
-  item: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.card,
-    backgroundColor: colors.surface,
   },
   receivedBubble: {marginEnd: '30%'},
   sentBubble: {marginStart: '30%'},

@@ -6,9 +6,10 @@ import {Chip, ChipRow} from '../../../components/Chip';
 import {GradientFill} from '../../../components/GradientFill';
 import {Icon} from '../../../components/Icon';
 import {IconTile} from '../../../components/IconTile';
+import {rowCardStyles} from '../../../components/PressableCard';
 import {Touchable} from '../../../components/Touchable';
 import {useDateRangeText} from '../../../hooks/useDateRangeText';
-import {colors, radii, spacing} from '../../../theme';
+import {colors, spacing} from '../../../theme';
 import {joinDetails} from '../../../utils/joinDetails';
 
 const STATUS_COLORS = {
@@ -55,14 +56,6 @@ export function CompetitionCard({competition, onPress}) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radii.card,
-    backgroundColor: colors.surface,
-    overflow: 'hidden',
-  },
+  card: {...rowCardStyles.card, padding: spacing.lg, overflow: 'hidden'},
   details: {flex: 1, gap: spacing.xs},
 });
